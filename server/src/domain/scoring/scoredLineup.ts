@@ -1,0 +1,34 @@
+import type { Substitution } from '../league.js';
+import type { Fixture, Player } from '../season.js';
+
+export const PLAY_STATUSES = ['toPlay', 'playing', 'done'] as const;
+export type PlayStatus = (typeof PLAY_STATUSES)[number];
+
+export interface ScoredPick {
+  player: Player;
+  /** 1 to 15, as the manager picked. */
+  slot: number;
+  /** True for the final eleven, after the counted auto-subs. */
+  isCounted: boolean;
+  playStatus: PlayStatus;
+  minutes: number;
+  points: number;
+  /** The player's fixtures in the gameweek. */
+  fixtures: readonly Fixture[];
+}
+
+export interface AutoSub extends Substitution {
+  /** True for a "comes in if" replacement, which never counts in the score. */
+  provisional: boolean;
+  /** True when an earlier bench player is still to play. */
+  canChange: boolean;
+}
+
+export interface ScoredLineup {
+  entryId: number;
+  score: number;
+  playersLeft: number;
+  /** In slot order. */
+  picks: ScoredPick[];
+  autoSubs: AutoSub[];
+}

@@ -1,0 +1,35 @@
+import type { LiveObservation } from '../../domain/feedEvents.js';
+import type { LeagueSnapshot, Lineup } from '../../domain/league.js';
+import type { IsoInstant, SeasonSnapshot } from '../../domain/season.js';
+
+export interface SeasonState {
+  snapshot: SeasonSnapshot;
+  /** The last successful feed read. It advances without a new `snapshot` when nothing changed. */
+  updatedAt: IsoInstant;
+}
+
+export interface SeasonReader {
+  /**
+   * Served from memory. Rejects with feedUnavailable if no season has been stored, and with
+   * seasonEnded if `expectedSeason` is given and is not the current season.
+   */
+  getSeason(expectedSeason?: number): Promise<SeasonState>;
+  /** Oldest first. */
+  listObservations(gameweek: number): Promise<readonly LiveObservation[]>;
+  /** Calls `listener` in every process after each successful poll, changed or not. */
+  onPoll(listener: (state: SeasonState) => void): void;
+}
+
+export interface LeagueReader {
+  /** Reads the feed if the league is new or outdated. Rejects with leagueNotFound or feedUnavailable. */
+  getLeague(leagueId: number): Promise<LeagueSnapshot>;
+  /** Rejects with teamNotFound or feedUnavailable. */
+  getLeagueByEntry(entryId: number): Promise<LeagueSnapshot>;
+  /**
+   * Every entry's lineup by entry id, for a gameweek whose deadline has passed. Rejects with
+   * feedUnavailable if one is neither stored nor readable, so no score rests on a missing lineup.
+   */
+  getLineups(leagueId: number, gameweek: number): Promise<ReadonlyMap<number, Lineup>>;
+  /** Calls `listener` in every process after a stored change to a league. */
+  onLeagueChange(listener: (leagueId: number) => void): void;
+}

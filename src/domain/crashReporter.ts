@@ -1,0 +1,5 @@
+export interface CrashReporter {
+  /** The device id is the only identifier attached to a report. */
+  setDeviceId(deviceId: string): void;
+  recordError(error: unknown): void;
+}

@@ -39,24 +39,35 @@ export interface PushToken {
 }
 
 export type PushEvent =
+  /** A remote alert arrived in the foreground. The system has not displayed it. */
   | { type: 'received'; dedupeKey: string }
   | { type: 'opened'; link: string }
   | { type: 'tokenChanged'; token: PushToken }
+  /** The instant passed to `scheduleLiveActivity` was reached. */
   | { type: 'liveActivityDue' }
   | { type: 'liveActivityDismissed'; windowId: string };
 
+/** A background launch stays alive until the returned promise settles. */
+export type PushEventHandler = (event: PushEvent) => void | Promise<void>;
+
 export interface PushService {
-  /** Resolves to the address for this device's alerts, or null if the system issues none. */
+  /**
+   * Call on every launch. Resolves to the address for this device's remote alerts, or null if the
+   * system has issued none; a token that arrives later is a `tokenChanged` event.
+   */
   register(credential: DeviceCredential): Promise<PushToken | null>;
-  onMessage(handler: (event: PushEvent) => void): Unsubscribe;
+  onMessage(handler: PushEventHandler): Unsubscribe;
   permissionState(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
   openSettings(): Promise<void>;
   /** Resolves to the link of the notification that launched the app. */
   getInitialLink(): Promise<string | null>;
   displayMessage(message: PushMessage): Promise<void>;
-  /** Replaces all locally scheduled messages. */
+  /** Replaces all locally scheduled messages. Messages whose `dueAt` has passed are skipped. */
   scheduleMessages(messages: ScheduledMessage[]): Promise<void>;
+  /** Replaces the kickoff trigger of the next fixture window; null cancels it. */
+  scheduleLiveActivity(startsAt: string | null): Promise<void>;
+  /** Replaces the card of any other window, and updates this window's card if it exists. */
   startLiveActivity(card: LiveCard): Promise<void>;
   updateLiveActivity(card: LiveCard): Promise<void>;
   /** Removes the card at `finalCard.dismissAt`, or immediately when `finalCard` is null. */

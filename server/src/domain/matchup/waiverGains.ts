@@ -1,0 +1,12 @@
+import type { LeagueSnapshot } from '../league.js';
+
+/** The entry id that won each player in the waivers for `gameweek`, by player id. */
+export function indexWaiverGains(
+  transactions: LeagueSnapshot['transactions'],
+  gameweek: number,
+): ReadonlyMap<number, number> {
+  const acceptedClaims = (transactions ?? []).filter(
+    claim => claim.gameweek === gameweek && claim.kind === 'waiver' && claim.outcome === 'accepted',
+  );
+  return new Map(acceptedClaims.map(claim => [claim.inPlayerId, claim.entryId]));
+}

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { defineStyles } from '@ui/shared/theme/defineStyles';
+import { RADII, SPACING } from '@ui/shared/theme/tokens';
+import { Glyph, type GlyphName } from '../display/Glyph';
+import { Typography } from '../display/Typography';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChoiceChipProps extends Partial<Pick<TouchableProps, 'aria-label' | 'style'>> {
+  label: string;
+  onPress: () => void;
+  /** When defined, the chip is a radio button; otherwise it is a plain button. */
+  isSelected?: boolean;
+  trailingGlyph?: GlyphName;
+}
+
+export function ChoiceChip({
+  label,
+  isSelected,
+  trailingGlyph,
+  style,
+  ...touchableProps
+}: ChoiceChipProps) {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      style={[styles.target, style]}
+      {...touchableProps}
+    >
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <Typography variant="labelSmall" color={isSelected ? 'onPrimary' : 'text'}>
+          {label}
+        </Typography>
+        {trailingGlyph && <Glyph name={trailingGlyph} size={18} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = defineStyles(palette => ({
+  target: { justifyContent: 'center' },
+  chip: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADII.pill,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  selectedChip: { borderColor: palette.primary, backgroundColor: palette.primary },
+}));

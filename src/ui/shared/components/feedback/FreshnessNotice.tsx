@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import type { Freshness } from '@domain/freshness';
+import { formatNearbyTime } from '@ui/shared/format/dates';
+import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
+import { Notice } from './Notice';
+
+const GLYPHS = {
+  offline: 'wifi-off',
+  stale: 'cloud-sync-outline',
+  delayed: 'clock-alert-outline',
+} as const;
+
+/** True for the statuses that show the notice and turn a hero card grey. */
+export function isOutdated(status: Freshness['status']): status is keyof typeof GLYPHS {
+  return status in GLYPHS;
+}
+
+export function FreshnessNotice({ freshness }: { freshness: Freshness }) {
+  const { t } = useTranslation();
+  const { services } = useDataLayer();
+  const { status, updatedAt } = freshness;
+  if (!isOutdated(status)) {
+    return null;
+  }
+  const time = formatNearbyTime(updatedAt, services.getCurrentTime());
+
+  return (
+    <Notice
+      glyph={GLYPHS[status]}
+      title={t(`resource.${status}`)}
+      detail={t('resource.lastUpdated', { time })}
+    />
+  );
+}

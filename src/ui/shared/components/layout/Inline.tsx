@@ -1,0 +1,28 @@
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { SPACING } from '@ui/shared/theme/tokens';
+
+interface InlineProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  justify?: ViewStyle['justifyContent'];
+  isReversed?: boolean;
+}
+
+/** Lays out its children horizontally, centred on the cross axis. */
+export function Inline({ gap = 'sm', justify, isReversed, style, ...viewProps }: InlineProps) {
+  return (
+    <View
+      style={[
+        styles.inline,
+        isReversed && styles.reversed,
+        { gap: SPACING[gap], justifyContent: justify },
+        style,
+      ]}
+      {...viewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  reversed: { flexDirection: 'row-reverse' },
+});

@@ -1,0 +1,5 @@
+import { common } from './en/common';
+
+export const ENGLISH_RESOURCES = {
+  common,
+};

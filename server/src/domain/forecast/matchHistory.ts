@@ -1,0 +1,80 @@
+import type { Fixture, FixturePerformance, PlayerGameweek, StatName } from '../season.js';
+import type { GameweekResults } from './forecastInput.js';
+import { type ExpectedGoals, type GoalsModel, predictGoals } from './goalsModel.js';
+
+export const MATCH_MINUTES = 90;
+
+/** One finished fixture of a player's club, whether or not he played in it. */
+export interface MatchRecord {
+  minutes: number;
+  isStart: boolean;
+  goals: number;
+  assists: number;
+  expectedGoals: number;
+  expectedAssists: number;
+  saves: number;
+  defensiveActions: number;
+  yellowCards: number;
+  /** The goals model's view of the fixture, which corrects for the opponent's strength. */
+  clubGoals: ExpectedGoals;
+}
+
+export function getStatValue(performance: FixturePerformance, stat: StatName): number {
+  return performance.statLines.find(line => line.stat === stat)?.value ?? 0;
+}
+
+/** Starts are counted per gameweek, so in a double they go to the longest appearances. */
+export function isStart(stats: PlayerGameweek, { minutes }: FixturePerformance): boolean {
+  return (
+    minutes > 0 && stats.startCount > stats.fixtures.filter(other => other.minutes > minutes).length
+  );
+}
+
+function buildMatchRecord(
+  stats: PlayerGameweek,
+  performance: FixturePerformance,
+  fixture: Fixture,
+  goalsModel: GoalsModel,
+): MatchRecord {
+  const gameweekShare = performance.minutes / Math.max(stats.minutes, 1);
+  return {
+    minutes: performance.minutes,
+    isStart: isStart(stats, performance),
+    goals: getStatValue(performance, 'goals'),
+    assists: getStatValue(performance, 'assists'),
+    expectedGoals: stats.expectedGoals * gameweekShare,
+    expectedAssists: stats.expectedAssists * gameweekShare,
+    saves: performance.saveCount,
+    defensiveActions: performance.defensiveActionCount,
+    yellowCards: getStatValue(performance, 'yellowCards'),
+    clubGoals: predictGoals(goalsModel, fixture, stats.clubId),
+  };
+}
+
+/** Each player's matches by player id, newest first. */
+export function buildMatchHistories(
+  results: GameweekResults[],
+  goalsModel: GoalsModel,
+): Map<number, MatchRecord[]> {
+  const histories = new Map<number, MatchRecord[]>();
+  for (const { fixtures, playerStats } of results) {
+    const fixtureById = new Map(fixtures.map(fixture => [fixture.id, fixture]));
+    for (const stats of playerStats) {
+      const history = histories.get(stats.playerId) ?? [];
+      for (const performance of stats.fixtures.toReversed()) {
+        const fixture = fixtureById.get(performance.fixtureId);
+        if (fixture) {
+          history.push(buildMatchRecord(stats, performance, fixture, goalsModel));
+        }
+      }
+      histories.set(stats.playerId, history);
+    }
+  }
+  return histories;
+}
+
+/** The number of matches since the player last had minutes. */
+export function countMissedMatches(history: readonly MatchRecord[]): number {
+  const latestAppearanceIndex = history.findIndex(match => match.minutes > 0);
+  return latestAppearanceIndex === -1 ? history.length : latestAppearanceIndex;
+}

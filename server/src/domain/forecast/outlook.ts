@@ -1,0 +1,92 @@
+import { range, sumBy } from 'es-toolkit';
+import type { Ownership } from '../league.js';
+import type { Position, SeasonSnapshot } from '../season.js';
+import { predictEventRates } from './eventRates.js';
+import type { FixtureForecast, Forecast, PlayerForecast } from './forecast.js';
+import { predictTypicalGoals } from './goalsModel.js';
+import { listPreMatchScenarios } from './playingTime.js';
+import { NO_PROGRESS, projectPoints } from './pointSources.js';
+import { estimateRoleWhenFit } from './squadRole.js';
+
+const OUTLOOK_GAMEWEEK_COUNT = 3;
+
+export interface PlayerOutlook extends PlayerForecast {
+  /** Over all of `fixtures`. */
+  projectedPoints: number;
+  /** Per match against an average opponent: the player's worth beyond the outlook. */
+  pointsWhenFit: number;
+}
+
+const outlooksByForecast = new WeakMap<Forecast, ReadonlyMap<number, PlayerOutlook>>();
+
+/** The gameweeks in which a player signed now can score; fewer at the end of the season. */
+export function listOutlookGameweeks({ status, gameweeks }: SeasonSnapshot): number[] {
+  if (status.nextGameweek === null) {
+    return [];
+  }
+  return range(status.nextGameweek, status.nextGameweek + OUTLOOK_GAMEWEEK_COUNT).filter(gameweek =>
+    gameweeks.has(gameweek),
+  );
+}
+
+function projectOutlook(
+  { rules, goalsModel }: Forecast,
+  playerForecast: PlayerForecast,
+): PlayerOutlook {
+  const { player, history, fixtures } = playerForecast;
+
+  function projectMatch({ role, availability, rates }: Omit<FixtureForecast, 'fixture'>): number {
+    const context = { rules, position: player.position, rates, progress: NO_PROGRESS };
+    return projectPoints(context, listPreMatchScenarios(role, availability));
+  }
+
+  return {
+    ...playerForecast,
+    projectedPoints: sumBy(fixtures, projectMatch),
+    pointsWhenFit: projectMatch({
+      availability: 1,
+      role: estimateRoleWhenFit(player, history, rules),
+      rates: predictEventRates(
+        playerForecast.rates,
+        predictTypicalGoals(goalsModel, player.clubId),
+      ),
+    }),
+  };
+}
+
+/** By player id, best first. Computed once per forecast and shared by all leagues. */
+function getOutlooks(forecast: Forecast): ReadonlyMap<number, PlayerOutlook> {
+  let outlooks = outlooksByForecast.get(forecast);
+  if (!outlooks) {
+    const ranking = [...forecast.players.values()]
+      .map(playerForecast => projectOutlook(forecast, playerForecast))
+      .sort((left, right) => right.projectedPoints - left.projectedPoints);
+    outlooks = new Map(ranking.map(outlook => [outlook.player.id, outlook]));
+    outlooksByForecast.set(forecast, outlooks);
+  }
+  return outlooks;
+}
+
+export function getOutlookPoints(forecast: Forecast, playerId: number): number {
+  return getOutlooks(forecast).get(playerId)?.projectedPoints ?? 0;
+}
+
+/** Best first. */
+export function rankPlayers(forecast: Forecast, position: Position): PlayerOutlook[] {
+  return [...getOutlooks(forecast).values()].filter(({ player }) => player.position === position);
+}
+
+/** Unflagged players who can be signed now, best first. */
+export function rankFreeAgents(
+  forecast: Forecast,
+  ownership: Ownership,
+  position: Position,
+): PlayerOutlook[] {
+  return rankPlayers(forecast, position).filter(
+    ({ player, projectedPoints }) =>
+      projectedPoints > 0 &&
+      player.status === 'available' &&
+      !ownership.ownerByPlayerId.has(player.id) &&
+      !ownership.lockedPlayerIds.has(player.id),
+  );
+}

@@ -1,0 +1,70 @@
+import { findReturnTime } from './availability.js';
+import type { Forecast, PlayerForecast } from './forecast.js';
+import { countMissedMatches } from './matchHistory.js';
+import { formatPeriod, listRecentMatches } from './strengths.js';
+
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const LONG_ABSENCE_MS = 6 * WEEK_MS;
+/** An absence without a return date counts as long once it has lasted this many matches. */
+const LONG_ABSENCE_MATCH_COUNT = 8;
+const MIN_REGULAR_START_SHARE = 0.7;
+
+function findBlankGameweek({ fixtures }: PlayerForecast, forecast: Forecast): number | undefined {
+  return forecast.outlookGameweeks.find(id =>
+    fixtures.every(({ fixture }) => fixture.gameweek !== id),
+  );
+}
+
+export function hasLongAbsence({ player, history, fixtures }: PlayerForecast): boolean {
+  if (player.status === 'unavailable') {
+    return true;
+  }
+  if (player.status === 'available' || player.status === 'doubtful') {
+    return false;
+  }
+  const returnTime = findReturnTime(player);
+  const nextKickoffAt = fixtures[0]?.fixture.kickoffAt ?? null;
+  return returnTime === null || nextKickoffAt === null
+    ? countMissedMatches(history) >= LONG_ABSENCE_MATCH_COUNT
+    : returnTime - Date.parse(nextKickoffAt) > LONG_ABSENCE_MS;
+}
+
+function describeFlag(playerForecast: PlayerForecast): string | null {
+  switch (playerForecast.player.status) {
+    case 'available':
+      return null;
+    case 'doubtful':
+      return 'is a doubt';
+    case 'injured':
+      return hasLongAbsence(playerForecast) ? 'has a long-term injury' : 'is injured';
+    case 'suspended':
+      return 'is suspended';
+    case 'unavailable':
+      return 'is unavailable';
+  }
+}
+
+function describeBlank(playerForecast: PlayerForecast, forecast: Forecast): string | null {
+  const gameweek = findBlankGameweek(playerForecast, forecast);
+  return gameweek === undefined ? null : `has no match in gameweek ${gameweek}`;
+}
+
+function describeRotation(playerForecast: PlayerForecast): string | null {
+  const matches = listRecentMatches(playerForecast);
+  const startCount = matches.filter(match => match.isStart).length;
+  if (startCount >= MIN_REGULAR_START_SHARE * matches.length) {
+    return null;
+  }
+  return startCount === 0
+    ? `did not start ${formatPeriod(matches)}`
+    : `started only ${startCount} of ${formatPeriod(matches)}`;
+}
+
+/** What holds the player's projection down, without a subject: "is suspended". */
+export function describeSetback(playerForecast: PlayerForecast, forecast: Forecast): string | null {
+  return (
+    describeFlag(playerForecast) ??
+    describeRotation(playerForecast) ??
+    describeBlank(playerForecast, forecast)
+  );
+}

@@ -1,0 +1,79 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import express from 'express';
+import { z } from 'zod';
+
+const HOST = '127.0.0.1';
+const MAX_NOTIFICATIONS_PER_REQUEST = 100;
+
+const notificationSchema = z.looseObject({
+  notif_id: z.string(),
+  tokens: z.tuple([z.string().min(1)]),
+  platform: z.literal([1, 2]),
+});
+const requestSchema = z.object({
+  notifications: z.array(notificationSchema).min(1).max(MAX_NOTIFICATIONS_PER_REQUEST),
+});
+
+export type ReceivedNotification = z.output<typeof notificationSchema>;
+export type MockGateway = Awaited<ReturnType<typeof startMockGateway>>;
+
+/** Starts a stand-in for a gorush gateway in synchronous mode, on a free port. */
+export async function startMockGateway() {
+  const requests: ReceivedNotification[][] = [];
+  const acceptedNotifications: ReceivedNotification[] = [];
+  const errorByToken = new Map<string, string>();
+  let outageStatus: number | null = null;
+
+  const app = express().post('/api/push', express.json({ limit: '1mb' }), (request, response) => {
+    const notifications = requestSchema.safeParse(request.body).data?.notifications;
+    if (!notifications) {
+      response.sendStatus(400);
+      return;
+    }
+    requests.push(notifications);
+    if (outageStatus !== null) {
+      response.sendStatus(outageStatus);
+      return;
+    }
+    const logs = [];
+    for (const notification of notifications) {
+      const error = errorByToken.get(notification.tokens[0]);
+      if (error === undefined) {
+        acceptedNotifications.push(notification);
+      } else {
+        logs.push({ notif_id: notification.notif_id, type: 'failed-push', token: '*****', error });
+      }
+    }
+    response.json({ success: 'ok', counts: notifications.length, logs });
+  });
+  const server = app.listen(0, HOST);
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+
+  return {
+    /** The value for PUSH_GATEWAY_URL. */
+    url: `http://${HOST}:${port}`,
+    /** The notifications of every well-formed request, failed ones included. */
+    requests,
+    acceptedNotifications,
+
+    /** Fails every push to `token` with `error`, for example `Unregistered`. */
+    failToken(token: string, error: string) {
+      errorByToken.set(token, error);
+    },
+
+    restoreToken(token: string) {
+      errorByToken.delete(token);
+    },
+
+    /** Answers every request with the HTTP `status`; null ends the outage. */
+    setOutage(status: number | null) {
+      outageStatus = status;
+    },
+
+    async stop() {
+      await once(server.close(), 'close');
+    },
+  };
+}

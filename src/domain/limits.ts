@@ -1,0 +1,1 @@
+export const MAX_TEAM_COUNT = 5;

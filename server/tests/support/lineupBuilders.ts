@@ -1,4 +1,10 @@
 import type { Lineup, Substitution } from '../../src/domain/league.js';
+import {
+  getTeamMatchup,
+  scoreLeague,
+  type LeagueScores,
+  type TeamMatchup,
+} from '../../src/domain/matchup/leagueScores.js';
 import { getGameweekProgress } from '../../src/domain/scoring/gameweekProgress.js';
 import type { ScoredLineup } from '../../src/domain/scoring/scoredLineup.js';
 import { scoreLineup } from '../../src/domain/scoring/scoreLineup.js';
@@ -10,6 +16,7 @@ import type {
   Position,
   SeasonSnapshot,
 } from '../../src/domain/season.js';
+import { buildMatch } from './leagueBuilders.js';
 import {
   buildFixture,
   buildGameweekStats,
@@ -23,9 +30,12 @@ const OUTFIELD_POSITIONS = ['DEF', 'MID', 'FWD'] as const;
 const SQUAD_COUNT_BY_POSITION = { DEF: 5, MID: 5, FWD: 3 };
 
 /** One player in one fixture. */
-export type Appearance = Pick<Fixture, 'state'> &
-  Partial<Pick<Fixture, 'kickoffAt'>> &
-  Partial<FixturePerformance>;
+export interface Appearance extends Partial<FixturePerformance> {
+  state: Fixture['state'];
+  kickoffAt?: string;
+  /** Defaults to the player's minutes. */
+  fixtureMinute?: number;
+}
 
 export const PLAYED: Appearance = { state: 'finished', minutes: 90, points: 2 };
 export const PLAYING: Appearance = { state: 'live', minutes: 30, points: 1 };
@@ -74,7 +84,8 @@ function listPositions({ formation = '4-4-2', outfieldBench }: SquadOptions): Po
 function buildMember(id: number, position: Position, appearances: Appearance[]) {
   const fixtures: Fixture[] = [];
   const performances: FixturePerformance[] = [];
-  for (const [index, { state, kickoffAt, ...overrides }] of appearances.entries()) {
+  for (const [index, appearance] of appearances.entries()) {
+    const { state, kickoffAt, fixtureMinute, ...overrides } = appearance;
     const performance = buildPerformance({ fixtureId: id * 10 + index, ...overrides });
     performances.push(performance);
     fixtures.push(
@@ -82,15 +93,16 @@ function buildMember(id: number, position: Position, appearances: Appearance[]) 
         id: performance.fixtureId,
         homeClubId: id,
         state,
-        minute: state === 'scheduled' ? null : performance.minutes,
+        minute: state === 'scheduled' ? null : (fixtureMinute ?? performance.minutes),
         ...(kickoffAt ? { kickoffAt } : {}),
       }),
     );
   }
+  const startCount = performances.filter(({ minutes }) => minutes > 0).length;
   return {
     player: buildPlayer({ id, clubId: id, position }),
     fixtures,
-    stats: buildPlayerGameweek({ playerId: id, clubId: id, fixtures: performances }),
+    stats: buildPlayerGameweek({ playerId: id, clubId: id, fixtures: performances, startCount }),
   };
 }
 
@@ -121,4 +133,24 @@ export function buildSeasonForSquads(squads: Squad[], { isSettled = false } = {}
 export function buildScoredLineup(options: SquadOptions = {}): ScoredLineup {
   const squad = buildSquad(options);
   return scoreLineup(squad.lineup, getGameweekProgress(buildSeasonForSquads([squad]), 1));
+}
+
+/** Gameweek 1 of a league with one squad for each of `teams`, whose entry ids start at 1. */
+export function buildLeagueScores(
+  teams: SquadOptions[],
+  { matches = [buildMatch()], isSettled = false } = {},
+): LeagueScores {
+  const squads = teams.map((options, index) => buildSquad({ ...options, entryId: index + 1 }));
+  const progress = getGameweekProgress(buildSeasonForSquads(squads, { isSettled }), 1);
+  return scoreLeague({ matches, lineups: squads.map(squad => squad.lineup) }, progress);
+}
+
+/** Entry 1 against entry 2, from the side of entry 1. */
+export function buildMatchup(team: SquadOptions, opponent: SquadOptions = {}): TeamMatchup {
+  return getTeamMatchup(buildLeagueScores([team, opponent]), 1);
+}
+
+/** A team whose players are all done and total `score`. */
+export function buildFinishedTeam(score: number): SquadOptions {
+  return { slots: { 1: { ...PLAYED, points: score } }, otherSlots: { ...PLAYED, points: 0 } };
 }

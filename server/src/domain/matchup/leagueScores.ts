@@ -1,4 +1,5 @@
 import { meanBy } from 'es-toolkit';
+import { ApplicationError } from '../errors.js';
 import { AVERAGE_ENTRY_ID, type LeagueMatch, type Lineup } from '../league.js';
 import type { GameweekProgress } from '../scoring/gameweekProgress.js';
 import type { ScoredLineup } from '../scoring/scoredLineup.js';
@@ -45,6 +46,10 @@ export function getMatchResult(score: number, opponentScore: number): MatchResul
   return score > opponentScore ? 'W' : 'L';
 }
 
+export function listMatchupLineups({ team, opponent }: TeamMatchup): ScoredLineup[] {
+  return opponent ? [team, opponent] : [team];
+}
+
 function findMatch(matches: readonly LeagueMatch[], entryId: number): LeagueMatch | undefined {
   return matches.find(match => match.entryA === entryId || match.entryB === entryId);
 }
@@ -78,7 +83,7 @@ function findOpponent(
 }
 
 /** The lineups that decide a matchup. A classic rank and the league average depend on all of them. */
-export function listDecidingLineups(
+function listDecidingLineups(
   { team, opponent }: Pick<TeamMatchup, 'team' | 'opponent'>,
   lineups: readonly ScoredLineup[],
 ): readonly ScoredLineup[] {
@@ -127,4 +132,30 @@ export function scoreLeague(
     lineups: realTeams,
     matchupByEntryId: new Map(teams.map(team => [team.entryId, createMatchup(team)])),
   };
+}
+
+/** The part of a league's gameweek that the scores in `entryId`'s matchup depend on. */
+export function narrowToMatchup(
+  { matches, lineups }: LeagueGameweek,
+  entryId: number,
+): LeagueGameweek {
+  const match = findMatch(matches, entryId);
+  const entryIds = match ? [match.entryA, match.entryB] : [entryId];
+  return {
+    matches: match ? [match] : [],
+    lineups: entryIds.includes(AVERAGE_ENTRY_ID)
+      ? lineups
+      : lineups.filter(lineup => entryIds.includes(lineup.entryId)),
+  };
+}
+
+export function getTeamMatchup(scores: LeagueScores, entryId: number): TeamMatchup {
+  const matchup = scores.matchupByEntryId.get(entryId);
+  if (!matchup) {
+    throw new ApplicationError(
+      'teamNotFound',
+      `Entry ${entryId} has no lineup in gameweek ${scores.gameweek}`,
+    );
+  }
+  return matchup;
 }

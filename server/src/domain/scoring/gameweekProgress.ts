@@ -24,6 +24,11 @@ export function findPerformance(
   return stats.fixtures.find(performance => performance.fixtureId === fixtureId);
 }
 
+/** True while a fixture of the player is live and he has no minutes in it. */
+export function isLeftOut({ playStatus, fixtures }: PlayerProgress): boolean {
+  return playStatus === 'toPlay' && fixtures.some(fixture => fixture.state === 'live');
+}
+
 function createEmptyStats(player: Player): PlayerGameweek {
   return {
     playerId: player.id,

@@ -1,0 +1,77 @@
+import { findPerformance } from '../scoring/gameweekProgress.js';
+import type { ScoredLineup, ScoredPick } from '../scoring/scoredLineup.js';
+import { sumStatLines } from '../scoring/statLines.js';
+import type { FixturePerformance, ScoringRules } from '../season.js';
+
+const MAX_ACTIONS_NEEDED = 2;
+/** The feed's minutes for players on the pitch differ by up to this much. */
+const CLOCK_TOLERANCE_MINUTES = 2;
+
+interface PendingAward {
+  kind: 'bonus' | 'defensiveContribution';
+  points: number;
+  /** Null for bonus. */
+  actionsNeeded: number | null;
+}
+
+export interface PendingPoints extends PendingAward {
+  entryId: number;
+  playerId: number;
+  playerName: string;
+}
+
+function findProvisionalBonus({ stats }: ScoredPick): PendingAward | null {
+  const points = sumStatLines(stats.fixtures).get('bonus')?.points ?? 0;
+  return points > 0 ? { kind: 'bonus', points, actionsNeeded: null } : null;
+}
+
+/** A starter whose minutes trail the fixture's clock has left the pitch. */
+function findOngoingPerformance({ stats, fixtures }: ScoredPick): FixturePerformance | null {
+  const fixture = fixtures.find(({ state }) => state === 'live');
+  const performance = fixture && findPerformance(stats, fixture.id);
+  if (!performance) {
+    return null;
+  }
+  const appearanceCount = stats.fixtures.filter(({ minutes }) => minutes > 0).length;
+  const isStarter = stats.startCount >= appearanceCount;
+  const minutesBehindClock = (fixture.minute ?? 0) - performance.minutes;
+  return isStarter && minutesBehindClock > CLOCK_TOLERANCE_MINUTES ? null : performance;
+}
+
+function findDefensiveContribution(pick: ScoredPick, rules: ScoringRules): PendingAward | null {
+  const performance = findOngoingPerformance(pick);
+  if (!performance) {
+    return null;
+  }
+  const { position } = pick.player;
+  const actionsNeeded = rules.defensiveActionThreshold[position] - performance.defensiveActionCount;
+  if (actionsNeeded < 1 || actionsNeeded > MAX_ACTIONS_NEEDED) {
+    return null;
+  }
+  const points = rules.defensiveContributionPoints[position];
+  return { kind: 'defensiveContribution', points, actionsNeeded };
+}
+
+function listAwards(
+  lineups: readonly ScoredLineup[],
+  findAward: (pick: ScoredPick) => PendingAward | null,
+): PendingPoints[] {
+  return lineups.flatMap(({ entryId, picks }) =>
+    picks.flatMap(pick => {
+      const award = pick.isCounted ? findAward(pick) : null;
+      const { id: playerId, name: playerName } = pick.player;
+      return award ? [{ ...award, entryId, playerId, playerName }] : [];
+    }),
+  );
+}
+
+/** Points of counted players that are about to arrive or can still be lost, in an unsettled gameweek. */
+export function listPendingPoints(
+  lineups: readonly ScoredLineup[],
+  rules: ScoringRules,
+): PendingPoints[] {
+  return [
+    ...listAwards(lineups, pick => findDefensiveContribution(pick, rules)),
+    ...listAwards(lineups, findProvisionalBonus),
+  ];
+}

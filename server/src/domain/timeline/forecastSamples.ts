@@ -1,0 +1,54 @@
+import type { Forecast } from '../forecast/forecast.js';
+import { createLiveForecast, type LiveForecast } from '../forecast/liveForecast.js';
+import { getTeamMatchup, narrowToMatchup, type LeagueGameweek } from '../matchup/leagueScores.js';
+import { createMatchupForecaster, type MatchupForecast } from '../matchup/matchupForecast.js';
+import type { IsoInstant } from '../season.js';
+import {
+  sampleFrames,
+  scoreFrame,
+  type GameweekFrame,
+  type GameweekHistory,
+} from './gameweekFrames.js';
+
+/** The same for every league. */
+export interface ForecastFrame extends GameweekFrame {
+  liveForecast: LiveForecast;
+}
+
+export interface ForecastSample {
+  seenAt: IsoInstant;
+  /** Null in a classic league. */
+  winPercent: number | null;
+  projectedScore: number;
+}
+
+export function createForecastFrames(
+  history: GameweekHistory,
+  forecast: Forecast,
+): ForecastFrame[] {
+  return sampleFrames(history).map(frame => ({
+    ...frame,
+    liveForecast: createLiveForecast(forecast, frame.progress),
+  }));
+}
+
+export function toForecastSample(seenAt: IsoInstant, forecast: MatchupForecast): ForecastSample {
+  return {
+    seenAt,
+    winPercent: forecast.winChance?.win ?? null,
+    projectedScore: forecast.teamScore,
+  };
+}
+
+export function listForecastSamples(
+  frames: readonly ForecastFrame[],
+  leagueGameweek: LeagueGameweek,
+  entryId: number,
+): ForecastSample[] {
+  const matchupGameweek = narrowToMatchup(leagueGameweek, entryId);
+  return frames.map(frame => {
+    const scores = scoreFrame(matchupGameweek, frame);
+    const forecastMatchup = createMatchupForecaster(frame.liveForecast, scores);
+    return toForecastSample(frame.observedAt, forecastMatchup(getTeamMatchup(scores, entryId)));
+  });
+}

@@ -1,0 +1,71 @@
+import { sortBy } from 'es-toolkit';
+import { AVERAGE_ENTRY_ID } from '../league.js';
+import {
+  getTeamMatchup,
+  narrowToMatchup,
+  type LeagueGameweek,
+  type TeamMatchup,
+} from '../matchup/leagueScores.js';
+import type { IsoInstant } from '../season.js';
+import { listScoringFrames, scoreFrame, type GameweekHistory } from './gameweekFrames.js';
+import { listPointsChanges, type PointsChange } from './pointsChanges.js';
+
+export interface TimelineItem extends PointsChange {
+  /** Null for points scored before the first observation. */
+  seenAt: IsoInstant | null;
+  teamScore: number;
+  opponentScore: number | null;
+}
+
+interface MatchupFrame extends Pick<TeamMatchup, 'team' | 'opponent'> {
+  seenAt: IsoInstant | null;
+}
+
+/** One poll gives no order, so: earlier fixtures first, auto-subs last, and a reversal before its replacement. */
+function sortChanges(changes: PointsChange[]): PointsChange[] {
+  return sortBy(changes, [
+    change => change.kind === 'autoSub',
+    change => change.fixture?.kickoffAt,
+    change => change.kind !== 'minutes',
+    change => change.kind === 'bonus',
+    change => !change.isReversal,
+  ]);
+}
+
+function listFrameItems(before: MatchupFrame | undefined, after: MatchupFrame): TimelineItem[] {
+  const { team, opponent, seenAt } = after;
+  const changes = sortChanges([
+    ...listPointsChanges(before?.team ?? null, team),
+    ...(opponent ? listPointsChanges(before?.opponent ?? null, opponent) : []),
+  ]);
+  let teamScore = before?.team.score ?? 0;
+  // The league average has no changes of its own to accumulate.
+  let opponentScore =
+    opponent?.entryId === AVERAGE_ENTRY_ID ? opponent.score : (before?.opponent?.score ?? 0);
+  return changes.map(change => {
+    if (change.entryId === team.entryId) {
+      teamScore += change.points;
+    } else {
+      opponentScore += change.points;
+    }
+    return { ...change, seenAt, teamScore, opponentScore: opponent ? opponentScore : null };
+  });
+}
+
+/** Each points change that led to `current`, oldest first. */
+export function buildTimeline(
+  history: GameweekHistory,
+  leagueGameweek: LeagueGameweek,
+  current: TeamMatchup,
+): TimelineItem[] {
+  const { entryId } = current.team;
+  const matchupGameweek = narrowToMatchup(leagueGameweek, entryId);
+  const observedFrames = listScoringFrames(history, matchupGameweek).map((frame, index) => ({
+    ...getTeamMatchup(scoreFrame(matchupGameweek, frame), entryId),
+    seenAt: index === 0 ? null : frame.observedAt,
+  }));
+  // No observation holds the official subs, so the current state is the last frame.
+  const lastSeenAt = history.observations.at(-1)?.observedAt ?? null;
+  const frames = [...observedFrames, { ...current, seenAt: lastSeenAt }];
+  return frames.flatMap((frame, index) => listFrameItems(frames[index - 1], frame));
+}

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { SEASON_PHASES } from '../../domain/matchup/leagueCalendar.js';
+import { MATCHUP_STATES } from '../../domain/matchup/leagueScores.js';
 import { PLAY_STATUSES } from '../../domain/scoring/scoredLineup.js';
 import type { RouteContract } from '../contract.js';
 import {
@@ -111,18 +113,16 @@ export const matchupSchema = z
   .object({
     updatedAt: instantSchema,
     season: z.int(),
-    seasonPhase: z.enum(['notDrafted', 'preSeason', 'inSeason', 'seasonOver']),
+    seasonPhase: z.enum(SEASON_PHASES),
     leagueId: z.int(),
     leagueName: z.string(),
     scoring: scoringSchema,
     gameweek: z.int(),
     firstGameweek: z.int(),
-    defaultGameweek: z
-      .int()
-      .meta({ description: 'Returned without `gameweek`; also the latest available.' }),
+    defaultGameweek: z.int().meta({ description: 'The gameweek returned without `gameweek`.' }),
     deadlineAt: instantSchema,
     state: z
-      .enum(['upcoming', 'live', 'final'])
+      .enum(MATCHUP_STATES)
       .meta({ description: 'live lasts from the first kickoff to full time.' }),
     isSettled: z.boolean(),
     isExpectedLineup: z.boolean(),

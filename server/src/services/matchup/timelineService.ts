@@ -1,0 +1,87 @@
+import { LRUCache } from 'lru-cache';
+import type { TeamMatchup } from '../../domain/matchup/leagueScores.js';
+import type { SeasonSnapshot } from '../../domain/season.js';
+import {
+  createForecastFrames,
+  listForecastSamples,
+  toForecastSample,
+  type ForecastFrame,
+  type ForecastSample,
+} from '../../domain/timeline/forecastSamples.js';
+import type { GameweekHistory } from '../../domain/timeline/gameweekFrames.js';
+import { buildTimeline, type TimelineItem } from '../../domain/timeline/timeline.js';
+import { getGameweekForecast } from '../forecast/forecastCache.js';
+import type { SeasonReader } from '../game/gameReader.js';
+import type { MatchupReport, MatchupRequest, MatchupService } from './matchupService.js';
+
+const MAX_CACHED_HISTORIES = 8;
+
+interface Timeline {
+  /** Oldest first, as are `forecastSamples`. */
+  items: TimelineItem[];
+  forecastSamples: ForecastSample[];
+}
+
+export type TimelineReport = MatchupReport & Timeline;
+
+interface TimelineServiceDependencies {
+  seasonReader: SeasonReader;
+  matchupService: MatchupService;
+}
+
+export type TimelineService = ReturnType<typeof createTimelineService>;
+
+export function createTimelineService({
+  seasonReader,
+  matchupService,
+}: TimelineServiceDependencies) {
+  // A TeamMatchup belongs to one data version, and lives as long as its league view is cached.
+  const timelineByMatchup = new WeakMap<TeamMatchup, Timeline>();
+  const framesByHistory = new LRUCache<string, ForecastFrame[]>({ max: MAX_CACHED_HISTORIES });
+
+  function getForecastFrames(season: SeasonSnapshot, history: GameweekHistory): ForecastFrame[] {
+    const key = `${season.season}:${history.gameweek}:${history.observations.length}`;
+    const frames =
+      framesByHistory.get(key) ??
+      createForecastFrames(history, getGameweekForecast(season, history.gameweek));
+    framesByHistory.set(key, frames);
+    return frames;
+  }
+
+  /** Ends with the forecast that the score card shows. */
+  function sampleForecast({ view, matchup }: MatchupReport, history: GameweekHistory) {
+    const lastSeenAt = history.observations.at(-1)?.observedAt;
+    if (!lastSeenAt) {
+      return [];
+    }
+    const earlierFrames = getForecastFrames(view.season, history).filter(
+      frame => frame.observedAt < lastSeenAt,
+    );
+    return [
+      ...listForecastSamples(earlierFrames, view, matchup.team.entryId),
+      toForecastSample(lastSeenAt, view.forecastMatchup(matchup)),
+    ];
+  }
+
+  async function loadTimeline(report: MatchupReport): Promise<Timeline> {
+    const { view, matchup } = report;
+    if (matchup.state === 'upcoming') {
+      return { items: [], forecastSamples: [] };
+    }
+    const observations = await seasonReader.listObservations(view.gameweek);
+    const history = { gameweek: view.gameweek, players: view.season.players, observations };
+    return {
+      items: buildTimeline(history, view, matchup),
+      forecastSamples: sampleForecast(report, history),
+    };
+  }
+
+  async function getTimeline(request: MatchupRequest): Promise<TimelineReport> {
+    const report = await matchupService.getMatchup(request);
+    const timeline = timelineByMatchup.get(report.matchup) ?? (await loadTimeline(report));
+    timelineByMatchup.set(report.matchup, timeline);
+    return { ...report, ...timeline };
+  }
+
+  return { getTimeline };
+}

@@ -1,4 +1,4 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { lt, sql } from 'drizzle-orm';
 import type { Database } from './database.js';
 import { deviceSockets } from './schema/devices.js';
 
@@ -7,28 +7,34 @@ export interface DeviceSocket {
   socketId: string;
 }
 
+function toRecordSet(sockets: DeviceSocket[]) {
+  return sql`json_to_recordset(${JSON.stringify(sockets)}) as socket("deviceId" uuid, "socketId" uuid)`;
+}
+
 export async function upsertDeviceSockets(
   database: Database,
   sockets: DeviceSocket[],
-  seenAt: Date,
 ): Promise<void> {
   await database.execute(sql`
     insert into device_sockets (device_id, socket_id, seen_at)
-    select "deviceId", "socketId", ${seenAt}
-    from json_to_recordset(${JSON.stringify(sockets)}) as socket("deviceId" uuid, "socketId" uuid)
+    select "deviceId", "socketId", now()
+    from ${toRecordSet(sockets)}
     on conflict (device_id, socket_id) do update set seen_at = excluded.seen_at`);
 }
 
-export async function deleteDeviceSocket(database: Database, socket: DeviceSocket): Promise<void> {
-  await database
-    .delete(deviceSockets)
-    .where(
-      and(eq(deviceSockets.deviceId, socket.deviceId), eq(deviceSockets.socketId, socket.socketId)),
-    );
+export async function deleteDeviceSockets(
+  database: Database,
+  sockets: DeviceSocket[],
+): Promise<void> {
+  await database.execute(sql`
+    delete from device_sockets using ${toRecordSet(sockets)}
+    where device_id = "deviceId" and socket_id = "socketId"`);
 }
 
-export async function deleteDeviceSocketsSeenBefore(database: Database, cutoff: Date) {
-  await database.delete(deviceSockets).where(lt(deviceSockets.seenAt, cutoff));
+export async function deleteStaleDeviceSockets(database: Database): Promise<void> {
+  await database
+    .delete(deviceSockets)
+    .where(lt(deviceSockets.seenAt, sql`now() - interval '1 hour'`));
 }
 
 /** The subset of `deviceIds` that holds a socket in any process. */

@@ -13,13 +13,15 @@ export interface PushToken {
 export type PushPayload = Omit<LoggedAlert, 'dedupeKey'>;
 
 /**
- * - `accepted`: handed over, which is no proof of arrival.
+ * - `accepted`: the gateway took the push, which is no proof of arrival.
+ * - `relayed`: it went to the device's open sockets, if any, and no gateway applies.
  * - `retryable`: a temporary failure; the push may or may not have been handed over.
  * - `rejected`: the push is malformed, so a retry cannot succeed.
  * - `tokenExpired`: the token will never work again.
  * - `tokenInvalid`: the token does not match the gateway's environment or topic.
  */
-export type SendOutcome = 'accepted' | 'retryable' | 'rejected' | 'tokenExpired' | 'tokenInvalid';
+export type SendOutcome =
+  'accepted' | 'relayed' | 'retryable' | 'rejected' | 'tokenExpired' | 'tokenInvalid';
 
 export interface PushSender {
   /** Never rejects. Calls made in the same tick can share one request. */

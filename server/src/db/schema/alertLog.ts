@@ -30,6 +30,7 @@ export const alertLog = pgTable(
     playerIds: integer().array().notNull(),
     link: text().notNull(),
     isSilent: boolean().notNull(),
+    wasPushed: boolean().notNull().default(false),
     priority: smallint().notNull(),
     attemptCount: integer().notNull().default(0),
     createdAt: timestamp({ withTimezone: true }).notNull(),

@@ -44,6 +44,7 @@ export const deviceSockets = pgTable(
   {
     deviceId: uuid().notNull(),
     socketId: uuid().notNull(),
+    /** PostgreSQL's time, not the injected clock's: the heartbeat that renews it is a real timer. */
     seenAt: timestamp({ withTimezone: true }).notNull(),
   },
   table => [primaryKey({ columns: [table.deviceId, table.socketId] })],

@@ -35,6 +35,8 @@ export interface LoggedAlert extends AlertContent {
   id: string;
   category: AlertCategory;
   isSilent: boolean;
+  /** True once the push gateway has accepted the alert. */
+  wasPushed: boolean;
   createdAt: IsoInstant;
 }
 

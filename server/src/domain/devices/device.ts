@@ -10,6 +10,7 @@ export interface Device {
   id: string;
   /** The account's profile while the device is signed in; otherwise its own. */
   profileId: string;
+  sessionId: string | null;
   activeEntryId: number | null;
 }
 
@@ -20,4 +21,13 @@ export function formatSocketAddress(deviceId: string): string {
 
 export function isSocketAddress(pushToken: string): boolean {
   return pushToken.startsWith(SOCKET_ADDRESS_PREFIX);
+}
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
 }

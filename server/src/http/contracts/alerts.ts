@@ -18,6 +18,9 @@ export const alertSchema = z
     isSilent: z
       .boolean()
       .meta({ description: 'Raised during quiet hours: listed, but not displayed.' }),
+    wasPushed: z
+      .boolean()
+      .meta({ description: 'The push gateway accepted it, so the system displays it.' }),
     createdAt: instantSchema,
     expiresAt: instantSchema,
   })

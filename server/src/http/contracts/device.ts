@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isTimeZone, PLATFORMS, PUSH_ENVIRONMENTS } from '../../domain/devices/device.js';
 import type { RouteContract } from '../contract.js';
 import { idSchema, instantSchema } from './common.js';
 
@@ -13,10 +14,15 @@ export const registerDeviceContract = {
   path: '/device',
   credential: 'optionalDevice',
   body: z.object({
-    platform: z.enum(['ios', 'android']),
+    platform: z.enum(PLATFORMS),
     pushToken: pushTokenSchema.nullish(),
-    pushEnvironment: z.enum(['production', 'development']).optional(),
-    timeZone: z.string().max(64).optional().meta({ example: 'Europe/London' }),
+    pushEnvironment: z.enum(PUSH_ENVIRONMENTS).optional(),
+    timeZone: z
+      .string()
+      .max(64)
+      .refine(isTimeZone, 'Expected an IANA time zone')
+      .optional()
+      .meta({ example: 'Europe/London' }),
     activeEntryId: idSchema.nullish(),
   }),
   response: z

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_TEAM_LINK_COUNT } from '../../domain/devices/profile.js';
 import type { RouteContract } from '../contract.js';
 import { idSchema, instantSchema } from './common.js';
 
@@ -16,7 +17,7 @@ const prefsFields = {
   lineupCheck: z.boolean(),
   watchlist: z.boolean(),
   opponentScoring: z.boolean(),
-  mutedEntryIds: z.array(idSchema).max(5),
+  mutedEntryIds: z.array(idSchema).max(MAX_TEAM_LINK_COUNT),
   quietHours: z
     .object({
       isEnabled: z.boolean(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_WATCH_ITEM_COUNT } from '../../domain/devices/profile.js';
 import type { RouteContract } from '../contract.js';
 import {
   idParameterSchema,
@@ -38,7 +39,7 @@ export const getWatchlistContract = {
 export const addWatchItemContract = {
   ...watchlistRoute,
   operationId: 'addWatchItem',
-  summary: 'Watch a player in the league of a connected team. Idempotent',
+  summary: `Watch a player in the league of a connected team, up to ${MAX_WATCH_ITEM_COUNT} in all. Idempotent`,
   method: 'post',
   body: z.object({ leagueId: idSchema, playerId: idSchema, season: seasonGuardSchema }),
 } satisfies RouteContract;

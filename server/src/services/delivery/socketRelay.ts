@@ -60,7 +60,7 @@ export function createSocketRelay(database: Database, logger: Logger) {
   async function publishBatch(messages: readonly DeviceMessage[]): Promise<SendOutcome[]> {
     try {
       await publishDeviceMessages(database, messages);
-      return messages.map(() => 'accepted');
+      return messages.map(() => 'relayed');
     } catch (error) {
       logger.warn({ err: error }, 'Socket messages could not be published');
       return messages.map(() => 'retryable');

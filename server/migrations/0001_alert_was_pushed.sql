@@ -1,0 +1,1 @@
+ALTER TABLE "alert_log" ADD COLUMN "was_pushed" boolean DEFAULT false NOT NULL;

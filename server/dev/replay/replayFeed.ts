@@ -1,0 +1,44 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { uniq } from 'es-toolkit';
+import { startFeedServer } from '../feed/feedServer.js';
+import type { SimulatedClock } from '../simulatedClock.js';
+import {
+  estimateRecordingTime,
+  getRecordedResponse,
+  listPublicEntries,
+} from './recordedResponses.js';
+import { readRecording } from './recording.js';
+
+export type ReplayFeed = Awaited<ReturnType<typeof startReplayFeed>>;
+
+/**
+ * Sets `clock` to the start of the recordings and serves each response as it was at the clock's
+ * time. Where `directories` overlap, the later one wins.
+ */
+export async function startReplayFeed(directories: string[], clock: SimulatedClock) {
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'draftside-replay-'));
+  const layers = directories.flatMap(directory => readRecording(directory, temporaryDirectory));
+  const listLayersAt = (time: number) => layers.filter(layer => layer.time <= time);
+  const snapshotTimes = uniq(layers.map(layer => layer.time))
+    .filter(Number.isFinite)
+    .sort((first, second) => first - second);
+
+  clock.setTime(snapshotTimes[0] ?? estimateRecordingTime(layers));
+  const server = await startFeedServer(
+    (requestPath, time) => getRecordedResponse(listLayersAt(time), requestPath),
+    clock,
+  );
+
+  return {
+    ...server,
+    snapshotTimes,
+    listUpcomingSnapshotTimes: () => snapshotTimes.filter(time => time > clock.getTime()),
+    listTeamNames: () => listPublicEntries(layers).map(entry => entry.name),
+    stop: async () => {
+      await server.stop();
+      await rm(temporaryDirectory, { recursive: true });
+    },
+  };
+}

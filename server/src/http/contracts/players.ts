@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PLAYER_SORTS } from '../../domain/players/playerCatalog.js';
 import type { RouteContract } from '../contract.js';
 import {
   idParameterSchema,
@@ -58,7 +59,7 @@ export const listPlayersContract = {
   query: z.object({
     leagueId: idParameterSchema,
     position: positionSchema.optional(),
-    sort: z.enum(['form', 'minutes', 'points', 'projected']).default('form'),
+    sort: z.enum(PLAYER_SORTS).default('form'),
     season: seasonGuardSchema,
   }),
   response: playerListSchema,

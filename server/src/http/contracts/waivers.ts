@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { CLAIM_RESULTS, INVALID_REASONS } from '../../domain/waivers/claims.js';
+import { ROUND_STATES } from '../../domain/waivers/roundState.js';
 import type { RouteContract } from '../contract.js';
 import {
   gameweekParameterSchema,
@@ -17,14 +19,12 @@ const waiverClaimSchema = z
     entryId: z.int(),
     ...moveFields,
     priority: z.int(),
-    result: z.enum(['success', 'lost', 'invalid']),
+    result: z.enum(CLAIM_RESULTS),
     beatenBy: z
       .int()
       .nullable()
       .meta({ description: 'Entry that won the player; set when result is lost.' }),
-    invalidReason: z
-      .enum(['alreadyWon', 'outPlayerAlreadyDropped', 'playerUnavailable'])
-      .nullable(),
+    invalidReason: z.enum(INVALID_REASONS).nullable(),
   })
   .meta({ id: 'WaiverClaim' });
 
@@ -48,7 +48,7 @@ const managerImpactSchema = z
         ...moveFields,
         inPoints: z.int(),
         outPoints: z.int(),
-        didOutPlayerPlay: z.boolean(),
+        isOutPlayerAbsent: z.boolean(),
       }),
     ),
   })
@@ -77,7 +77,7 @@ const waiverRoundSchema = z
     gameweek: z.int(),
     firstGameweek: z.int(),
     defaultGameweek: z.int().meta({ description: 'The coming round; also the latest available.' }),
-    state: z.enum(['notDrafted', 'open', 'processing', 'processed']),
+    state: z.enum(ROUND_STATES),
     hasTransactions: z
       .boolean()
       .meta({ description: "False when the feed has not supplied the league's moves." }),

@@ -1,0 +1,47 @@
+import { selectFeaturedPicks } from '../forecast/featuredPicks.js';
+import type { Forecast } from '../forecast/forecast.js';
+import type { LeagueEntry, LeagueSnapshot } from '../league.js';
+import { getLeagueCalendar } from '../matchup/leagueCalendar.js';
+import { indexWaiverGains } from '../matchup/waiverGains.js';
+import type { GameStatus } from '../season.js';
+
+/** The part of a player's row that depends on the league. */
+export interface MarketStatus {
+  owner: LeagueEntry | null;
+  isLocked: boolean;
+  viaWaiver: boolean;
+  featuredReason: string | null;
+}
+
+export interface LeagueMarket {
+  getStatus(playerId: number): MarketStatus;
+}
+
+/** For a player requested without a league. */
+export const EMPTY_MARKET: LeagueMarket = {
+  getStatus: () => ({ owner: null, isLocked: false, viaWaiver: false, featuredReason: null }),
+};
+
+export function buildLeagueMarket(
+  { league, ownership, transactions }: LeagueSnapshot,
+  status: GameStatus,
+  forecast: Forecast,
+): LeagueMarket {
+  const featuredReasons = selectFeaturedPicks(forecast, ownership);
+  const waiverGains = indexWaiverGains(
+    transactions,
+    getLeagueCalendar(league, status).defaultGameweek,
+  );
+  return {
+    getStatus(playerId) {
+      const ownerEntryId = ownership.ownerByPlayerId.get(playerId);
+      const owner = league.entries.find(entry => entry.entryId === ownerEntryId) ?? null;
+      return {
+        owner,
+        isLocked: ownership.lockedPlayerIds.has(playerId),
+        viaWaiver: owner !== null && waiverGains.get(playerId) === owner.entryId,
+        featuredReason: featuredReasons.get(playerId) ?? null,
+      };
+    },
+  };
+}

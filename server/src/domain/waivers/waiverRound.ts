@@ -1,0 +1,69 @@
+import { sortBy } from 'es-toolkit';
+import type { LeagueSnapshot, Trade, Transaction } from '../league.js';
+import { getGameweekProgress } from '../scoring/gameweekProgress.js';
+import type { Gameweek, SeasonSnapshot } from '../season.js';
+import {
+  findContestedPicks,
+  resolveClaims,
+  type ContestedPick,
+  type WaiverClaim,
+} from './claims.js';
+import { computeWaiverImpacts, type ManagerImpact } from './impact.js';
+import { getRoundState, type RoundState } from './roundState.js';
+
+interface ImpactSummary {
+  impactGameweek: number | null;
+  isImpactFinal: boolean;
+  impacts: ManagerImpact[];
+}
+
+export interface WaiverRound extends ImpactSummary {
+  gameweek: Gameweek;
+  state: RoundState;
+  isFreeAgencyOpen: boolean;
+  claims: WaiverClaim[];
+  contestedPicks: ContestedPick[];
+  signings: Transaction[];
+  trades: Trade[];
+}
+
+function summarizeImpact(
+  season: SeasonSnapshot,
+  transactions: readonly Transaction[],
+  gameweek: number,
+): ImpactSummary {
+  const progress = getGameweekProgress(season, gameweek);
+  if (!progress.hasStarted) {
+    return { impactGameweek: null, isImpactFinal: false, impacts: [] };
+  }
+  return {
+    impactGameweek: gameweek,
+    isImpactFinal: progress.fixtures.every(fixture => fixture.state === 'finished'),
+    impacts: computeWaiverImpacts(transactions, progress),
+  };
+}
+
+/** A league's moves for `gameweek`, with the impact of the previous gameweek's moves. */
+export function buildWaiverRound(
+  season: SeasonSnapshot,
+  leagueSnapshot: LeagueSnapshot,
+  gameweek: Gameweek,
+): WaiverRound {
+  const transactions = leagueSnapshot.transactions ?? [];
+  const state = getRoundState(season.status, leagueSnapshot, gameweek.id);
+  const claims = state === 'processed' ? resolveClaims(transactions, gameweek.id) : [];
+  const signings = transactions.filter(
+    move =>
+      move.gameweek === gameweek.id && move.kind === 'freeAgent' && move.outcome === 'accepted',
+  );
+  return {
+    gameweek,
+    state,
+    isFreeAgencyOpen: state === 'processed' && gameweek.id === season.status.nextGameweek,
+    claims,
+    contestedPicks: findContestedPicks(claims),
+    signings: sortBy(signings, ['submittedAt']),
+    trades: leagueSnapshot.trades.filter(trade => trade.gameweek === gameweek.id),
+    ...summarizeImpact(season, transactions, gameweek.id - 1),
+  };
+}

@@ -1,0 +1,16 @@
+import { createPlayerRoutes } from '../http/routes/playerRoutes.js';
+import { createWaiverRoutes } from '../http/routes/waiverRoutes.js';
+import { createPlayerService } from '../services/players/playerService.js';
+import { createWaiverService } from '../services/waivers/waiverService.js';
+import type { GameModule } from './gameModule.js';
+import type { ServerModule } from './serverModule.js';
+
+/** Waivers, free agents, squads and player details. */
+export function createMarketModule({ game }: { game: GameModule }): ServerModule {
+  return {
+    routes: [
+      ...createWaiverRoutes(createWaiverService(game.seasonReader, game.leagueReader)),
+      ...createPlayerRoutes(createPlayerService(game.seasonReader, game.leagueReader)),
+    ],
+  };
+}

@@ -1,0 +1,40 @@
+import { ApplicationError } from '../../domain/errors.js';
+import type { LeagueSnapshot } from '../../domain/league.js';
+import { getLeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
+import { buildWaiverRound, type WaiverRound } from '../../domain/waivers/waiverRound.js';
+import type { LeagueReader, SeasonReader, SeasonState } from '../game/gameReader.js';
+
+export interface WaiverRoundQuery {
+  leagueId: number;
+  /** The latest round by default. */
+  gameweek?: number;
+  season?: number;
+}
+
+export interface WaiverRoundResult extends SeasonState {
+  leagueSnapshot: LeagueSnapshot;
+  defaultGameweek: number;
+  round: WaiverRound;
+}
+
+export type WaiverService = ReturnType<typeof createWaiverService>;
+
+export function createWaiverService(seasonReader: SeasonReader, leagueReader: LeagueReader) {
+  return {
+    async getRound(query: WaiverRoundQuery): Promise<WaiverRoundResult> {
+      const { snapshot, updatedAt } = await seasonReader.getSeason(query.season);
+      const leagueSnapshot = await leagueReader.getLeague(query.leagueId);
+      const defaultGameweek = getLeagueCalendar(
+        leagueSnapshot.league,
+        snapshot.status,
+      ).latestGameweek;
+      const gameweekId = query.gameweek ?? defaultGameweek;
+      const gameweek = snapshot.gameweeks.get(gameweekId);
+      if (!gameweek) {
+        throw new ApplicationError('gameweekNotFound', `Gameweek ${gameweekId} does not exist`);
+      }
+      const round = buildWaiverRound(snapshot, leagueSnapshot, gameweek);
+      return { snapshot, updatedAt, leagueSnapshot, defaultGameweek, round };
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
+import type { PushEvent, PushEventHandler, PushMessage, PushService } from '@domain/pushService';
+import { readNotificationData } from './notificationData';
+import type { PlatformPush, PushContext, PushOptions } from './platformPush';
+import { scheduleNotification } from './scheduleNotification';
+
+/** On Android a cancellation can overtake a later trigger with the same id, and delete it. */
+async function cancelMessagesExcept(retainedKeys: string[]): Promise<void> {
+  const triggers = await notifee.getTriggerNotifications();
+  const dedupeKeys = triggers
+    .map(({ notification }) => readNotificationData(notification, 'dedupeKey'))
+    .filter(dedupeKey => dedupeKey !== null);
+  await notifee.cancelTriggerNotifications(dedupeKeys.filter(key => !retainedKeys.includes(key)));
+}
+
+export function createNotifeePushService(
+  options: PushOptions,
+  createPlatformPush: (context: PushContext) => PlatformPush,
+): PushService {
+  const handlers = new Set<PushEventHandler>();
+  const { prepareAlert, handleNotifeeEvent, ...platformMethods } = createPlatformPush({
+    ...options,
+    emitEvent,
+  });
+
+  async function emitEvent(event: PushEvent): Promise<void> {
+    await Promise.all([...handlers].map(async handler => handler(event))).catch(reportError);
+  }
+
+  function reportError(error: unknown): void {
+    options.crashReporter.recordError(error);
+  }
+
+  async function handleEvent(event: Event): Promise<void> {
+    await handleNotifeeEvent(event);
+    const link = readNotificationData(event.detail.notification, 'link');
+    if (event.type === EventType.PRESS && link !== null) {
+      await emitEvent({ type: 'opened', link });
+    }
+  }
+
+  async function buildNotification(message: PushMessage): Promise<Notification> {
+    const { dedupeKey, link } = message;
+    return { ...(await prepareAlert(message)), id: dedupeKey, data: { dedupeKey, link } };
+  }
+
+  notifee.onForegroundEvent(event => void handleEvent(event).catch(reportError));
+  notifee.onBackgroundEvent(event => handleEvent(event).catch(reportError));
+
+  return {
+    ...platformMethods,
+
+    onMessage(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+
+    async displayMessage(message) {
+      // The server's copy of a reminder replaces the locally scheduled one.
+      await notifee.cancelTriggerNotifications([message.dedupeKey]);
+      await notifee.displayNotification(await buildNotification(message));
+    },
+
+    async scheduleMessages(messages) {
+      await cancelMessagesExcept(messages.map(({ dedupeKey }) => dedupeKey));
+      for (const message of messages) {
+        const delayMs = Date.parse(message.dueAt) - options.getCurrentTime();
+        await scheduleNotification(await buildNotification(message), delayMs);
+      }
+    },
+  };
+}

@@ -81,6 +81,7 @@ export function createDataLayer(services: AppServices) {
     fetchHealth: createFetchHealthStore(queryClient, getCurrentTime),
     profile: createProfileActions(stores, profileSync),
     account: createAccountActions({ ...context, device, profileSync }),
+    requestPermission: () => void syncEngine.requestPermission().catch(reportError),
     /** Discards all server data. The user's teams and settings are in the stores and stay. */
     clearCache: () => queryClient.clear(),
     start,

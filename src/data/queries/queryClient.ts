@@ -47,6 +47,8 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: 'always',
         refetchOnWindowFocus: 'always',
       },
+      // An offline sign-in fails at once instead of completing unexpectedly later.
+      mutations: { networkMode: 'always' },
     },
   });
 }

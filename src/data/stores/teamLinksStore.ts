@@ -25,8 +25,12 @@ export function createTeamLinksStore() {
   return createPersistedStore('teamLinks', stateSchema);
 }
 
+export function getTeamId({ season, entryId }: TeamKey): string {
+  return `${season}:${entryId}`;
+}
+
 export function isSameTeam(first: TeamKey, second: TeamKey): boolean {
-  return first.entryId === second.entryId && first.season === second.season;
+  return getTeamId(first) === getTeamId(second);
 }
 
 /** Falls back to the first team when the chosen one was removed. */

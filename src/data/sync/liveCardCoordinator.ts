@@ -10,6 +10,10 @@ export function createLiveCardCoordinator({ api, stores, services, reportError }
   const { pushService } = services;
   const runExclusively = pLimit(1);
 
+  function isStarted(card: LiveCard): boolean {
+    return stores.runtime.getState().liveWindowId === card.attributes.windowId;
+  }
+
   async function reportWindow(windowId: string, state: 'active' | 'dismissed'): Promise<void> {
     await readBody(
       api.PUT('/live-card/windows/{windowId}', { params: { path: { windowId } }, body: { state } }),
@@ -18,9 +22,17 @@ export function createLiveCardCoordinator({ api, stores, services, reportError }
 
   async function startCard(card: LiveCard): Promise<void> {
     const { windowId } = card.attributes;
+    const isNewWindow = !isStarted(card);
     await pushService.startLiveActivity(card);
     stores.runtime.setState({ liveWindowId: windowId });
-    await reportWindow(windowId, 'active');
+    // iOS can refuse a start, so its native module reports the cards that really exist.
+    if (isNewWindow && services.platform === 'android') {
+      await reportWindow(windowId, 'active');
+    }
+  }
+
+  function updateOrStartCard(card: LiveCard): Promise<void> {
+    return isStarted(card) ? pushService.updateLiveActivity(card) : startCard(card);
   }
 
   async function endCard(finalCard: LiveCard | null): Promise<void> {
@@ -28,7 +40,7 @@ export function createLiveCardCoordinator({ api, stores, services, reportError }
     await pushService.endLiveActivity(finalCard);
   }
 
-  async function reconcileCard(card: LiveCard | null): Promise<void> {
+  async function reconcileCard(card: LiveCard | null, showCard: typeof startCard): Promise<void> {
     if (card === null) {
       return endCard(null);
     }
@@ -38,20 +50,17 @@ export function createLiveCardCoordinator({ api, stores, services, reportError }
       await endCard(null);
       return reportWindow(windowId, 'dismissed');
     }
-    if (card.content.isEnded) {
-      return endCard(card);
-    }
-    const isStarted = stores.runtime.getState().liveWindowId === windowId;
-    return isStarted ? pushService.updateLiveActivity(card) : startCard(card);
+    return card.content.isEnded ? endCard(card) : showCard(card);
   }
 
   function applyCard(card: LiveCard | null): Promise<void> {
-    return runExclusively(reconcileCard, card);
+    return runExclusively(reconcileCard, card, updateOrStartCard);
   }
 
   async function refreshCard(): Promise<void> {
     const { card, nextWindowStartsAt } = await readBody(api.GET('/live-card'));
-    await applyCard(card);
+    // Starting is idempotent, and the system may have refused an earlier start in the background.
+    await runExclusively(reconcileCard, card, startCard);
     await pushService.scheduleLiveActivity(nextWindowStartsAt);
   }
 

@@ -31,6 +31,12 @@ export function createSyncEngine(dependencies: Dependencies) {
     stores.runtime.setState({ permission: await services.pushService.permissionState() });
   }
 
+  async function requestPermission(): Promise<void> {
+    stores.runtime.setState({ permission: await services.pushService.requestPermission() });
+    // The system refused the reminders and the live card while it had no permission.
+    await profileSync.synchronize();
+  }
+
   async function synchronizeAll(): Promise<void> {
     const hasProfile =
       stores.session.getState().device !== null || stores.teamLinks.getState().teamLinks.length > 0;
@@ -96,5 +102,5 @@ export function createSyncEngine(dependencies: Dependencies) {
     };
   }
 
-  return { profileSync, synchronizeAll, handlePushEvent, start };
+  return { profileSync, requestPermission, synchronizeAll, handlePushEvent, start };
 }

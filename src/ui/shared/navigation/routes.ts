@@ -15,8 +15,12 @@ export type StackRoutes = {
   Connect: { replacedEntryId?: number } | undefined;
   RecentAlerts: undefined;
   Teams: undefined;
+  NotificationPrompt: undefined;
   SignIn: undefined;
-  TeamMatchup: { entryId: number; gameweek?: number };
+  TeamChoice: undefined;
+  Account: undefined;
+  AccountDeletion: undefined;
+  TeamMatchup: { entryId: number; gameweek: number };
   Review: { entryId: number; gameweek: number };
   PlayerDetail: { playerId: number };
   /** The two players are in the Compare store. */

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ApiError } from '@data/api/apiError';
+import { SIGN_IN_CODE_LENGTH, extractCodeDigits } from '@domain/signInInput';
+import { Button } from '@ui/shared/components/controls/Button';
+import { TextField } from '@ui/shared/components/controls/TextField';
+import type { SentCode } from '../hooks/useSignInFlow';
+import { AccountErrorNotice } from './AccountErrorNotice';
+import { FormIntroduction } from './FormIntroduction';
+import { ResendControl } from './ResendControl';
+
+interface CodeFormProps {
+  sentCode: SentCode;
+  error: ApiError | null;
+  isPending: boolean;
+  onSubmit: (code: string) => void;
+  onResend: () => void;
+  onChangeEmail: () => void;
+}
+
+export function CodeForm({
+  sentCode,
+  error,
+  isPending,
+  onSubmit,
+  onResend,
+  onChangeEmail,
+}: CodeFormProps) {
+  const { t } = useTranslation('account');
+  const [code, setCode] = useState('');
+  const isComplete = code.length === SIGN_IN_CODE_LENGTH;
+  const isCodeRejected = error?.code === 'codeNotValid';
+
+  function changeCode(text: string) {
+    const digits = extractCodeDigits(text);
+    setCode(digits);
+    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) {
+      onSubmit(digits);
+    }
+  }
+
+  return (
+    <>
+      <FormIntroduction
+        title={t('code.title')}
+        message={t('code.message', { email: sentCode.email })}
+      />
+      <TextField
+        autoFocus
+        label={t('code.label')}
+        value={code}
+        errorMessage={isCodeRejected && isComplete ? t('code.invalid') : undefined}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onChangeText={changeCode}
+      />
+      {error && !isCodeRejected && <AccountErrorNotice error={error} />}
+      <Button
+        label={t('code.submit')}
+        isBusy={isPending}
+        disabled={!isComplete}
+        onPress={() => onSubmit(code)}
+      />
+      <View>
+        <ResendControl resendAt={sentCode.resendAt} onResend={onResend} />
+        <Button variant="link" label={t('code.changeEmail')} onPress={onChangeEmail} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import type { WatchItem } from '@data/stores/watchlistStore';
+import { GlyphButton } from '@ui/shared/components/controls/GlyphButton';
+import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
+import { PlayerBadges } from '@ui/shared/components/football/PlayerBadges';
+import { ListRow } from '@ui/shared/components/layout/ListRow';
+import { describePlayer } from '@ui/shared/format/players';
+import { joinDetails, joinPhrases } from '@ui/shared/format/text';
+
+interface WatchedPlayerRowProps {
+  item: WatchItem;
+  leagueName?: string;
+  onOpen: () => void;
+  onRemove: () => void;
+}
+
+export function WatchedPlayerRow({ item, leagueName, onOpen, onRemove }: WatchedPlayerRowProps) {
+  const { t } = useTranslation('alerts');
+  const { player, ownerTeamName, isLocked } = item;
+  const availability = isLocked ? t('watchlist.locked') : t('watchlist.freeAgent');
+  const ownership =
+    ownerTeamName === null ? availability : t('watchlist.owned', { teamName: ownerTeamName });
+
+  return (
+    <ListRow
+      title={player.name}
+      titleTrailing={<PlayerBadges player={player} />}
+      subtitle={joinDetails(ownership, leagueName)}
+      aria-label={joinPhrases(describePlayer(player), ownership, leagueName)}
+      leading={<ClubShirt clubShortName={player.clubShortName} size={32} />}
+      onPress={onOpen}
+      action={
+        <GlyphButton
+          glyph="close"
+          size={22}
+          color="textSecondary"
+          aria-label={t('watchlist.remove', { name: player.name })}
+          onPress={onRemove}
+        />
+      }
+    />
+  );
+}

@@ -21,6 +21,25 @@ export function ResourceView<Data>({
   hasFreshnessNotice = true,
   children,
 }: ResourceViewProps<Data>) {
+  if (resource.status !== 'ready') {
+    return <ResourceFallback resource={resource} skeleton={skeleton} />;
+  }
+
+  return (
+    <>
+      {hasFreshnessNotice && <FreshnessNotice freshness={resource.freshness} />}
+      {children(resource.data, resource.freshness)}
+    </>
+  );
+}
+
+interface ResourceFallbackProps {
+  resource: Exclude<Resource<unknown>, { status: 'ready' }>;
+  skeleton: ReactNode;
+}
+
+/** The states without data, for a screen whose content has its own scroll view or list. */
+export function ResourceFallback({ resource, skeleton }: ResourceFallbackProps) {
   const { t } = useTranslation();
 
   switch (resource.status) {
@@ -39,16 +58,9 @@ export function ResourceView<Data>({
       return (
         <RequestErrorView
           error={resource.error}
-          onRetry={resource.refresh}
           isRetrying={resource.isRefreshing}
+          onRetry={resource.refresh}
         />
-      );
-    case 'ready':
-      return (
-        <>
-          {hasFreshnessNotice && <FreshnessNotice freshness={resource.freshness} />}
-          {children(resource.data, resource.freshness)}
-        </>
       );
   }
 }

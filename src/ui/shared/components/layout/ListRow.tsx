@@ -7,6 +7,7 @@ import { RowFrame, type RowFrameProps } from './RowFrame';
 
 interface ListRowProps extends Partial<RowFrameProps> {
   title: string;
+  titleLineCount?: number;
   titleTrailing?: ReactNode;
   subtitle?: string;
   leading?: ReactNode;
@@ -16,6 +17,7 @@ interface ListRowProps extends Partial<RowFrameProps> {
 /** The standard row. `children` are extra lines below the subtitle. */
 export function ListRow({
   title,
+  titleLineCount = 1,
   titleTrailing,
   subtitle,
   leading,
@@ -28,7 +30,7 @@ export function ListRow({
       {leading}
       <View style={styles.lines}>
         <Inline gap="xs">
-          <Typography variant="label" numberOfLines={1}>
+          <Typography variant="label" numberOfLines={titleLineCount}>
             {title}
           </Typography>
           {titleTrailing}

@@ -1,0 +1,116 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Matchup, MatchupTeam, WinChance } from '@data/api/types';
+import { Typography } from '@ui/shared/components/display/Typography';
+import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
+import { WinChanceBar } from '@ui/shared/components/football/WinChanceBar';
+import { Inline } from '@ui/shared/components/layout/Inline';
+import { formatScorePair } from '@ui/shared/format/numbers';
+import { describeScore } from '../format/outlook';
+import { CountingScore } from './CountingScore';
+import { MatchupResultBadge } from './MatchupResultBadge';
+import { MatchupStatePill, type ScoreProps } from './MatchupStatePill';
+
+export function HeadToHeadScore({
+  opponent,
+  ...scoreProps
+}: ScoreProps & { opponent: MatchupTeam }) {
+  const { t } = useTranslation('matchup');
+  const { matchup, freshnessStatus } = scoreProps;
+  const { team, state, winChance } = matchup;
+  const hasForecast = state !== 'final' && !isOutdated(freshnessStatus);
+
+  function getCaption({ isAverage, managerName, playersLeft }: MatchupTeam) {
+    if (isAverage) {
+      return null;
+    }
+    return state === 'live' ? t('card.playersLeft', { count: playersLeft }) : managerName;
+  }
+
+  return (
+    <>
+      <Inline gap="xs" style={styles.names}>
+        <Typography variant="label" numberOfLines={2} style={styles.side}>
+          {team.teamName}
+        </Typography>
+        <MatchupStatePill {...scoreProps} />
+        <Typography variant="label" align="right" numberOfLines={2} style={styles.side}>
+          {opponent.teamName}
+        </Typography>
+      </Inline>
+      <Inline role="group" aria-label={describeScore(matchup)} gap="xxs" justify="space-between">
+        <Inline gap="xs" style={styles.score}>
+          <CountingScore score={team.score} />
+          <MatchupResultBadge {...scoreProps} />
+        </Inline>
+        {hasForecast && <ProjectedScore matchup={matchup} />}
+        {state === 'final' && (
+          <Typography variant="labelSmall" color="textSecondary" numberOfLines={2}>
+            {t('card.fullTime')}
+          </Typography>
+        )}
+        <Inline justify="flex-end" style={styles.score}>
+          <CountingScore score={opponent.score} />
+        </Inline>
+      </Inline>
+      <Inline justify="space-between">
+        {[team, opponent].map(side => (
+          <Typography key={side.entryId} variant="caption" color="textSecondary" numberOfLines={1}>
+            {getCaption(side)}
+          </Typography>
+        ))}
+      </Inline>
+      {hasForecast && winChance && <Chances winChance={winChance} />}
+    </>
+  );
+}
+
+function ProjectedScore({ matchup: { team, opponent } }: { matchup: Matchup }) {
+  const { t } = useTranslation('matchup');
+  const opponentScore = opponent?.projectedScore ?? null;
+  if (team.projectedScore === null || opponentScore === null) {
+    return null;
+  }
+
+  return (
+    <View accessible style={styles.projection}>
+      <Typography variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+        {t('card.projected')}
+      </Typography>
+      <Typography variant="figureSmall" align="center">
+        {formatScorePair(team.projectedScore, opponentScore)}
+      </Typography>
+    </View>
+  );
+}
+
+function Chances({ winChance }: { winChance: WinChance }) {
+  const { t } = useTranslation('matchup');
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('card.chanceLabel', winChance)}
+      style={styles.chances}
+    >
+      <WinChanceBar winChance={winChance} />
+      <Inline justify="space-between">
+        <Typography variant="caption" color="primary">
+          {t('card.winChance', { percent: winChance.win })}
+        </Typography>
+        <Typography variant="caption" color="opponent">
+          {t('card.lossChance', { percent: winChance.loss })}
+        </Typography>
+      </Inline>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { minHeight: 22 },
+  side: { flex: 1 },
+  score: { minWidth: 88 },
+  projection: { flexShrink: 1 },
+  chances: { gap: 6, marginTop: 6 },
+});

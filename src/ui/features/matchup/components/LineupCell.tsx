@@ -1,0 +1,128 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import type { PlayerFixture } from '@data/api/types';
+import { Touchable } from '@ui/shared/components/controls/Touchable';
+import { Typography } from '@ui/shared/components/display/Typography';
+import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
+import { PlayerBadges } from '@ui/shared/components/football/PlayerBadges';
+import { Inline } from '@ui/shared/components/layout/Inline';
+import { SPACING } from '@ui/shared/theme/tokens';
+import {
+  describeLineupEntry,
+  describeOpponent,
+  hasPoints,
+  type LineupEntry,
+} from '../format/lineup';
+import { ChangeFlash } from './ChangeFlash';
+import { FixtureStatusLine } from './FixtureStatusLine';
+import { SubstitutionLine } from './SubstitutionLine';
+
+const NO_POINTS = '–';
+
+export type CellPlacement = 'left' | 'right' | 'full';
+
+interface LineupCellProps extends LineupEntry {
+  placement: CellPlacement;
+  onSelectPlayer: (playerId: number) => void;
+}
+
+/** `substitution` is derived on every render of the list, so it is compared by value. */
+function arePropsEqual(
+  { substitution: previousSubstitution, ...previous }: LineupCellProps,
+  { substitution: nextSubstitution, ...next }: LineupCellProps,
+): boolean {
+  return shallow(previous, next) && shallow(previousSubstitution, nextSubstitution);
+}
+
+export const LineupCell = memo(function LineupCell({
+  placement,
+  onSelectPlayer,
+  ...entry
+}: LineupCellProps) {
+  const { t } = useTranslation();
+  const { player, substitution, projection, isCurrent } = entry;
+  const isMirrored = placement === 'right';
+  const isFullWidth = placement === 'full';
+  const isPlaying = isCurrent && player.playStatus === 'playing' && !player.isLeftOut;
+  const countedColor = isPlaying ? 'primary' : 'text';
+
+  function getOpponentLabel(fixture: PlayerFixture) {
+    if (isFullWidth) {
+      return describeOpponent(fixture);
+    }
+    return player.fixtures.length > 1 ? fixture.opponentShortName : null;
+  }
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={describeLineupEntry(entry)}
+      onPress={() => onSelectPlayer(player.id)}
+      style={[styles.cell, styles[placement]]}
+    >
+      <ChangeFlash value={player.points} tone={isMirrored ? 'opponent' : 'primary'} />
+      <Inline gap={isFullWidth ? 'md' : 'xs'} isReversed={isMirrored}>
+        <ClubShirt clubShortName={player.clubShortName} size={isFullWidth ? 30 : 25} />
+        <View style={styles.details}>
+          <Inline gap="xs" justify={isMirrored ? 'flex-end' : 'flex-start'} style={styles.nameLine}>
+            <Typography variant={isFullWidth ? 'label' : 'labelSmall'} numberOfLines={1}>
+              {player.name}
+            </Typography>
+            {isFullWidth && (
+              <Typography variant="chip" color="textSecondary">
+                {player.position}
+              </Typography>
+            )}
+            <PlayerBadges player={player} />
+          </Inline>
+          {player.fixtures.map(fixture => (
+            <FixtureStatusLine
+              key={fixture.fixtureId}
+              fixture={fixture}
+              opponentLabel={getOpponentLabel(fixture)}
+              color={isPlaying && fixture.state === 'live' ? 'primary' : 'textSecondary'}
+              isCurrent={isCurrent}
+              isMirrored={isMirrored}
+            />
+          ))}
+          {player.fixtures.length === 0 && (
+            <Typography
+              variant="footnote"
+              color="textSecondary"
+              align={isMirrored ? 'right' : 'left'}
+            >
+              {t('fixture.blank')}
+            </Typography>
+          )}
+        </View>
+        <Typography
+          variant={projection === null ? 'figure' : 'figureSmall'}
+          color={player.isCounted && hasPoints(player) ? countedColor : 'textSecondary'}
+          align="center"
+          style={styles.points}
+        >
+          {projection ?? (hasPoints(player) ? player.points : NO_POINTS)}
+        </Typography>
+      </Inline>
+      {substitution && (
+        <SubstitutionLine
+          substitution={substitution}
+          isAtRisk={player.status !== 'available' || player.isLeftOut}
+          isMirrored={isMirrored}
+        />
+      )}
+    </Touchable>
+  );
+}, arePropsEqual);
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, gap: SPACING.xxs, paddingVertical: SPACING.sm },
+  left: { paddingLeft: 10, paddingRight: SPACING.xs },
+  right: { paddingLeft: SPACING.xs, paddingRight: 10 },
+  full: { paddingHorizontal: SPACING.md },
+  details: { flex: 1 },
+  nameLine: { flexWrap: 'wrap', rowGap: 0 },
+  points: { minWidth: 24 },
+});

@@ -17,6 +17,8 @@ export interface ScoringIncident {
 export interface LiveUpdatedEvent {
   type: 'liveUpdated';
   gameweek: number;
+  /** Time since the previous accepted live response. After an outage, the changes can be this old. */
+  observationGapMs: number;
   incidents: ScoringIncident[];
   /** Fixtures that went live, showed all 22 starters, or finished in this poll. */
   startedFixtureIds: number[];
@@ -83,6 +85,8 @@ export interface StoredFeedEvent {
   seasonVersion: number;
   observedAt: IsoInstant;
   event: FeedEvent;
+  /** Fan-out has handled the leagues up to this id; 0 before it starts. */
+  resumeAfterLeagueId: number;
 }
 
 /**

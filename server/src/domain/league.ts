@@ -35,7 +35,7 @@ export interface OfficialStanding {
   leaguePoints: number | null;
   /** Head-to-head: finished matches only. Classic: includes `gameweekPoints`. */
   totalPoints: number;
-  /** Classic only: the part of `totalPoints` that the feed attributes to its latest gameweek. */
+  /** Classic only: the part of `totalPoints` from the snapshot's `standingsGameweek`. */
   gameweekPoints: number | null;
   won: number;
   drawn: number;
@@ -110,6 +110,20 @@ export interface LeagueSnapshot {
   /** Null when the feed has not supplied them. */
   transactions: readonly Transaction[] | null;
   trades: readonly Trade[];
+  /** The current gameweek when the league was read. */
+  standingsGameweek: number | null;
   /** The latest gameweek whose waivers had been processed when the league was read. */
   processedWaiverGameweek: number | null;
+  /** The latest gameweek whose official results `league` includes. */
+  settledGameweek: number | null;
+}
+
+/** The part of a league that scoring one gameweek needs. */
+export interface LeagueGameweek {
+  /** `matches` holds this gameweek's only. */
+  league: Omit<League, 'standings'>;
+  /** Each entry's players now, which can differ from its lineup. */
+  squadByEntryId: ReadonlyMap<number, number[]>;
+  /** The lineups stored so far, by entry id. Some can be missing after a deadline. */
+  lineups: ReadonlyMap<number, Lineup>;
 }

@@ -109,6 +109,7 @@ export function buildLeagueSnapshot(overrides: Partial<LeagueSnapshot> = {}): Le
     trades: [],
     processedWaiverGameweek: null,
     standingsGameweek: 1,
+    settledGameweek: null,
     ...overrides,
   };
 }

@@ -1,0 +1,79 @@
+import type { z } from 'zod';
+import type { Clock } from '../domain/clock.js';
+import { ApplicationError } from '../domain/errors.js';
+import type { Cadence } from '../domain/ingestion/cadence.js';
+import type { RequestPriority } from '../domain/ingestion/requestAllowance.js';
+import { createSingleFlight } from '../domain/singleFlight.js';
+import { createBackoff } from './backoff.js';
+import type { RequestQueue } from './requestQueue.js';
+
+const USER_AGENT = 'Draftside/1.0 (companion app for draft leagues; reads public league data)';
+
+export type RequestOutcome = 'success' | 'notFound' | 'failure';
+
+export interface HttpClientDependencies {
+  baseUrl: string;
+  timeoutMs: number;
+  clock: Clock;
+  cadence: Cadence;
+  requestQueue: Pick<RequestQueue, 'acquirePermit'>;
+  onRequest: (priority: RequestPriority, outcome: RequestOutcome) => void;
+}
+
+export type HttpClient = ReturnType<typeof createHttpClient>;
+
+/** A client for one feed host. */
+export function createHttpClient(dependencies: HttpClientDependencies) {
+  const { baseUrl, timeoutMs, clock, cadence, requestQueue, onRequest } = dependencies;
+  const backoff = createBackoff(clock, cadence);
+  const mergeRequests = createSingleFlight<unknown>();
+
+  function assertNotPaused(path: string) {
+    if (backoff.isPaused(path)) {
+      throw new ApplicationError('feedUnavailable', `Feed request ${path} is backing off`);
+    }
+  }
+
+  async function sendRequest(path: string, schema: z.ZodType): Promise<unknown> {
+    const response = await fetch(baseUrl + path, {
+      headers: { accept: 'application/json', 'user-agent': USER_AGENT },
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    // Reading an error's body too returns the connection to the pool.
+    const body = await response.text();
+    if (response.status === 404) {
+      return null;
+    }
+    if (response.status === 429) {
+      backoff.recordRateLimit(response.headers.get('retry-after'));
+    }
+    if (!response.ok) {
+      throw new Error(`HTTP status ${response.status}`);
+    }
+    return schema.parse(JSON.parse(body));
+  }
+
+  async function runRequest(path: string, schema: z.ZodType, priority: RequestPriority) {
+    assertNotPaused(path);
+    await requestQueue.acquirePermit(priority);
+    // Another request can get a 429 while this one is queued.
+    assertNotPaused(path);
+    try {
+      const body = await sendRequest(path, schema);
+      backoff.recordSuccess(path);
+      onRequest(priority, body === null ? 'notFound' : 'success');
+      return body;
+    } catch (cause) {
+      backoff.recordFailure(path);
+      onRequest(priority, 'failure');
+      throw new ApplicationError('feedUnavailable', `Feed request ${path} failed`, { cause });
+    }
+  }
+
+  return {
+    /** Resolves to null on 404. Rejects with feedUnavailable on any other error or an invalid body. */
+    fetchJson<Body>(path: string, schema: z.ZodType<Body>, priority: RequestPriority) {
+      return mergeRequests(path, () => runRequest(path, schema, priority)) as Promise<Body | null>;
+    },
+  };
+}

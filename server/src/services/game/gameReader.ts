@@ -1,5 +1,5 @@
 import type { LiveObservation } from '../../domain/feedEvents.js';
-import type { LeagueSnapshot, Lineup } from '../../domain/league.js';
+import type { LeagueGameweek, LeagueSnapshot, Lineup } from '../../domain/league.js';
 import type { IsoInstant, SeasonSnapshot } from '../../domain/season.js';
 
 export interface SeasonState {
@@ -28,8 +28,17 @@ export interface LeagueReader {
   /**
    * Every entry's lineup by entry id, for a gameweek whose deadline has passed. Rejects with
    * feedUnavailable if one is neither stored nor readable, so no score rests on a missing lineup.
+   * Empty for a gameweek that the league does not play.
    */
   getLineups(leagueId: number, gameweek: number): Promise<ReadonlyMap<number, Lineup>>;
   /** Calls `listener` in every process after a stored change to a league. */
   onLeagueChange(listener: (leagueId: number) => void): void;
+}
+
+/** For work that visits every followed league. It never reads the feed and fills no cache. */
+export interface FanOutReader {
+  /** Includes every committed change, also one whose notification has not arrived yet. */
+  getLatestSeason(): Promise<SeasonState>;
+  /** One query. The result is in league id order and omits leagues that are not stored. */
+  listLeagueGameweeks(leagueIds: readonly number[], gameweek: number): Promise<LeagueGameweek[]>;
 }

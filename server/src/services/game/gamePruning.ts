@@ -1,0 +1,21 @@
+import {
+  deleteFeedEventsBefore,
+  deleteSeasonsBefore,
+  deleteUnfollowedLeaguesBefore,
+} from '../../db/gamePruningRepository.js';
+import type { StoredSeason } from '../../domain/ingestion/storedSeason.js';
+import type { IngestionContext } from './ingestionContext.js';
+
+const DAY_MS = 24 * 60 * 60_000;
+const FEED_EVENT_RETENTION_MS = 7 * DAY_MS;
+const UNFOLLOWED_LEAGUE_RETENTION_MS = 30 * DAY_MS;
+
+export async function pruneGameData(
+  { database, clock }: IngestionContext,
+  { snapshot }: StoredSeason,
+): Promise<void> {
+  const nowMs = clock.now().getTime();
+  await deleteFeedEventsBefore(database, new Date(nowMs - FEED_EVENT_RETENTION_MS));
+  await deleteUnfollowedLeaguesBefore(database, new Date(nowMs - UNFOLLOWED_LEAGUE_RETENTION_MS));
+  await deleteSeasonsBefore(database, snapshot.season);
+}

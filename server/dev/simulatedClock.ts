@@ -1,8 +1,3 @@
-export const SECOND_MS = 1_000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 export type SimulatedClock = ReturnType<typeof createSimulatedClock>;
 
 /** The rate is simulated time per unit of real time. It starts at 0, so the clock is frozen. */

@@ -50,6 +50,7 @@ export async function startFeedServer(source: FeedSource, clock: SimulatedClock)
     addFault: (pattern: PathPattern, fault: FeedFault) => {
       faults.push({ pattern, fault });
     },
+    hasFaults: () => faults.length > 0,
     clearFaults: () => {
       faults.length = 0;
     },

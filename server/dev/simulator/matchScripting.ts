@@ -38,7 +38,8 @@ export function createMatchScripting(world: World, clock: SimulatedClock, querie
   /** Both players need minutes. After the final whistle, the goal is a late correction. */
   function scoreGoal({ scorerId, assisterId, delayMs = 0 }: ScriptedGoal) {
     const reportedAt = clock.getTime() + delayMs;
-    editLatestMatch(world.season.getPlayer(scorerId), ({ fixture, appearances, events }) => {
+    const scorer = world.season.getPlayer(scorerId);
+    editLatestMatch(scorer, ({ fixture, appearances, events }) => {
       const minute = getMatchMinute(fixture, reportedAt);
       const getAppearance = (playerId: number) => {
         const appearance = appearances.find(({ player }) => player.id === playerId);
@@ -58,14 +59,14 @@ export function createMatchScripting(world: World, clock: SimulatedClock, querie
         reportedAt,
       });
     });
+    return { scorerId, scorerName: scorer.lastName };
   }
 
   /** Scores an unassisted goal for the most attacking of the entry's starters on the pitch. */
   function scoreGoalForEntry(entryId: number, delayMs = 0) {
     const scorer = queries.getLineup(entryId).findLast(pick => pick.isStarter && pick.isOnPitch);
     invariant(scorer, `Entry ${entryId} has no starter on the pitch`);
-    scoreGoal({ scorerId: scorer.id, delayMs });
-    return { scorerId: scorer.id, scorerName: scorer.name };
+    return scoreGoal({ scorerId: scorer.id, delayMs });
   }
 
   function withdrawGoal(scorerId: number) {

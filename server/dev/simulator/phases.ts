@@ -1,5 +1,5 @@
 import { invariant } from 'es-toolkit';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../simulatedClock.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/durations.js';
 import type { Gameweek } from './football/calendar.js';
 
 /** In the order in which they occur in a gameweek. */

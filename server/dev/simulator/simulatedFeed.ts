@@ -9,7 +9,7 @@ import { createSquadScripting } from './squadScripting.js';
 import { createWorld } from './world.js';
 
 /** Chosen for its opening matchup; openingMatchup.test.ts lists what a replacement must provide. */
-const DEFAULT_SEED = 1;
+const DEFAULT_SEED = 10_463;
 const DEFAULT_START = { gameweek: 21, phase: 'live' } as const;
 
 export interface SimulationOptions {

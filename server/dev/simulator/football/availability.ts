@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '../../simulatedClock.js';
+import { DAY_MS, HOUR_MS } from '../../../src/domain/durations.js';
 import { createRandom, type Random } from '../random.js';
 import type { Gameweek } from './calendar.js';
 import type { Player } from './players.js';

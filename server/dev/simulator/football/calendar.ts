@@ -1,5 +1,5 @@
 import { clamp, range, uniq } from 'es-toolkit';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../simulatedClock.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/durations.js';
 import { getItem, listRoundRobinPairs } from '../collections.js';
 import { createRandom } from '../random.js';
 import { CLUBS, type Club } from './clubs.js';

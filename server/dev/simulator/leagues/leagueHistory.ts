@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit';
-import { DAY_MS, HOUR_MS } from '../../simulatedClock.js';
+import { DAY_MS, HOUR_MS } from '../../../src/domain/durations.js';
 import { getItem } from '../collections.js';
 import type { Gameweek } from '../football/calendar.js';
 import type { Season } from '../football/season.js';

@@ -1,5 +1,5 @@
 import type { Position } from '../../../src/domain/season.js';
-import { MINUTE_MS } from '../../simulatedClock.js';
+import { MINUTE_MS } from '../../../src/domain/durations.js';
 import { getItem, sortByScoreDescending, takeMatching } from '../collections.js';
 import type { Gameweek } from '../football/calendar.js';
 import type { Player } from '../football/players.js';

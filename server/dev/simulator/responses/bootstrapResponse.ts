@@ -1,5 +1,5 @@
 import { POSITIONS } from '../../../src/domain/season.js';
-import { DAY_MS } from '../../simulatedClock.js';
+import { DAY_MS } from '../../../src/domain/durations.js';
 import type { Gameweek } from '../football/calendar.js';
 import { CLUBS } from '../football/clubs.js';
 import type { Player } from '../football/players.js';

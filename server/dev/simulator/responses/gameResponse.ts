@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../../simulatedClock.js';
+import { DAY_MS, MINUTE_MS } from '../../../src/domain/durations.js';
 import type { Gameweek } from '../football/calendar.js';
 import type { Season } from '../football/season.js';
 

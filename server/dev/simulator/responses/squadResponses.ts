@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../simulatedClock.js';
+import { HOUR_MS } from '../../../src/domain/durations.js';
 import type { Player } from '../football/players.js';
 import type { Season } from '../football/season.js';
 import { getLeagueId } from '../leagues/leagueCatalog.js';

@@ -1,0 +1,77 @@
+import cors from 'cors';
+import pretty from 'pino-pretty';
+import { parseConfig } from '../src/config.js';
+import { migrateDatabase } from '../src/db/migrations.js';
+import { createLogger } from '../src/logger.js';
+import { createPushSender } from '../src/modules/productionPushSender.js';
+import { createServer } from '../src/server.js';
+import { createControlsApp } from './controls/controlsApp.js';
+import { createDatabaseIfMissing, getConfiguredDatabaseUrl } from './databaseAdmin.js';
+import { startDevFeed } from './devFeed.js';
+import { resetGameData } from './gameDataReset.js';
+import { startHttpListener } from './httpListener.js';
+import { createImmediateJobRunner } from './immediateJobs.js';
+import { createServerEnvironment, RELAXED_RATE_LIMITS } from './serverEnvironment.js';
+import { createSimulatedClock } from './simulatedClock.js';
+import { startSmtpInbox } from './smtpInbox.js';
+
+/** The real feed keeps the production defaults. */
+const LOCAL_FEED_DEFAULTS = {
+  ...RELAXED_RATE_LIMITS,
+  TEAM_INDEX_REQUESTS_PER_SECOND: '1000',
+  LIVE_POLL_INTERVAL_MS: '2000',
+};
+
+interface DevServerOptions {
+  feedSource: string | undefined;
+  clockRate: number;
+}
+
+/** Starts the production server with its stand-ins, and the controls on the next port. */
+export async function startDevServer({ feedSource, clockRate }: DevServerOptions) {
+  const databaseUrl = getConfiguredDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  await migrateDatabase(databaseUrl);
+
+  const clock = createSimulatedClock();
+  const feed = await startDevFeed(feedSource, clock);
+  const inbox = await startSmtpInbox(({ to, code = 'none' }) =>
+    console.log(`Sign-in code for ${to}: ${code}`),
+  );
+  const config = parseConfig({
+    ...(feed.kind === 'live' ? {} : LOCAL_FEED_DEFAULTS),
+    ...process.env,
+    ...createServerEnvironment({ databaseUrl, feed, smtpUrl: inbox.url }),
+  });
+  const server = createServer(config, {
+    clock,
+    logger: createLogger(config.LOG_LEVEL, pretty({ ignore: 'pid,hostname', singleLine: true })),
+    createPushSender,
+    middleware: [cors({ exposedHeaders: '*' })],
+  });
+  const runJobs = createImmediateJobRunner(server);
+
+  // Listening comes before the reset, so a second start fails without emptying the first one's data.
+  const controls = await startHttpListener(createControlsApp({ feed, clock, inbox, runJobs }), {
+    host: config.HOST,
+    port: config.PORT === 0 ? 0 : config.PORT + 1,
+  });
+  await resetGameData(server.infrastructure.pool);
+  clock.setRate(clockRate);
+  const apiPort = await server.start();
+  await runJobs();
+
+  return {
+    apiUrl: `http://${config.HOST}:${apiPort}`,
+    controlsUrl: controls.url,
+    teamNames: feed.teamNames,
+    async stop() {
+      await controls.stop();
+      await server.stop();
+      await inbox.stop();
+      if (feed.kind !== 'live') {
+        await feed.stop();
+      }
+    },
+  };
+}

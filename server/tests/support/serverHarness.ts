@@ -16,6 +16,7 @@ export interface HarnessOptions {
   environment?: Record<string, string>;
   /** Replaces the fake push sender. */
   createPushSender?: ServerAdapters['createPushSender'];
+  logger?: ServerAdapters['logger'];
   /** Leaves the database without a season. */
   skipInitialPoll?: boolean;
 }
@@ -49,7 +50,7 @@ export async function startServerHarness<Feed extends FeedServer>(
   const config = parseConfig(environment);
   const adapters = {
     clock,
-    logger: createLogger(config.LOG_LEVEL),
+    logger: options.logger ?? createLogger(config.LOG_LEVEL),
     createPushSender: options.createPushSender ?? (() => pushSender),
   };
   let instance = await startInstance(config, adapters);

@@ -99,7 +99,7 @@ const NAMED_LEAGUES: LeagueTemplate[] = [
   {
     ...DEFAULT_SETTINGS,
     name: 'The Extraordinarily Big League',
-    waiverActivity: 4.5,
+    waiverActivity: 4.9,
     teamNames: [
       'Ødegaard’s XI ⚽',
       'Wolverhampton Wonderwall Women',

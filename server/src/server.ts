@@ -1,0 +1,116 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { collectDefaultMetrics } from 'prom-client';
+import type { Config } from './config.js';
+import { createPool } from './db/database.js';
+import type { Clock } from './domain/clock.js';
+import { createExpressApp } from './http/expressApp.js';
+import { createMetricsApp } from './http/metricsApp.js';
+import { createHealthRoutes } from './http/routes/healthRoutes.js';
+import { createJobRunner, JOB_POOL_SIZE } from './jobs/jobRunner.js';
+import { createDeliveryModule } from './modules/deliveryModule.js';
+import { createDeviceModule } from './modules/deviceModule.js';
+import { createGameModule } from './modules/gameModule.js';
+import { createInfrastructure, type Infrastructure } from './modules/infrastructure.js';
+import { createMarketModule } from './modules/marketModule.js';
+import { createMatchupModule } from './modules/matchupModule.js';
+import type { ServerModule } from './modules/serverModule.js';
+import type { PushSender } from './push/pushSender.js';
+import { createHealthService } from './services/healthService.js';
+
+export interface ServerAdapters {
+  clock: Clock;
+  logger: Logger;
+  createPushSender: (infrastructure: Infrastructure) => PushSender;
+  middleware?: RequestHandler[];
+}
+
+export type Server = ReturnType<typeof createServer>;
+
+async function closeHttpServer(server: http.Server) {
+  if (server.listening) {
+    await once(server.close(), 'close');
+  }
+}
+
+export function createServer(config: Config, adapters: ServerAdapters) {
+  const { clock, logger, middleware = [] } = adapters;
+  const infrastructure = createInfrastructure(config, clock, logger);
+  const httpServer = http.createServer();
+  const metricsServer = http.createServer(createMetricsApp(infrastructure.metrics));
+  const pushSender = adapters.createPushSender(infrastructure);
+
+  const game = createGameModule({ infrastructure });
+  const matchups = createMatchupModule({ game });
+  const market = createMarketModule({ game });
+  const devices = createDeviceModule({ infrastructure, game });
+  const delivery = createDeliveryModule({
+    infrastructure,
+    game,
+    matchups,
+    devices,
+    pushSender,
+    httpServer,
+  });
+  const modules: ServerModule[] = [game, matchups, market, devices, delivery];
+
+  const healthRoutes = createHealthRoutes(
+    createHealthService(infrastructure.database, game.seasonReader),
+    clock,
+  );
+  const apiRoutes =
+    config.PROCESS_ROLE === 'worker' ? [] : modules.flatMap(module => module.routes ?? []);
+  httpServer.on(
+    'request',
+    createExpressApp({
+      config,
+      clock,
+      logger,
+      middleware,
+      routes: [...apiRoutes, ...healthRoutes],
+    }),
+  );
+
+  const jobs = modules.flatMap(module => module.jobs ?? []);
+  const jobPool = createPool(config.DATABASE_URL, JOB_POOL_SIZE, logger);
+  const jobRunner = createJobRunner(jobs, jobPool, logger);
+
+  return {
+    infrastructure,
+    jobs,
+
+    /** Resolves to the port that the server listens on. */
+    async start(): Promise<number> {
+      await infrastructure.notifications.start();
+      if (config.PROCESS_ROLE !== 'api') {
+        await jobRunner.start();
+      }
+      if (config.METRICS_PORT !== undefined) {
+        collectDefaultMetrics({ register: infrastructure.metrics });
+        await once(metricsServer.listen(config.METRICS_PORT, config.METRICS_HOST), 'listening');
+      }
+      await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+      const { port } = httpServer.address() as AddressInfo;
+      logger.info({ host: config.HOST, port, role: config.PROCESS_ROLE }, 'Server started');
+      return port;
+    },
+
+    async stop(): Promise<void> {
+      await Promise.all([
+        closeHttpServer(httpServer),
+        closeHttpServer(metricsServer),
+        jobRunner.stop(),
+        ...modules.map(async module => module.stop?.()),
+      ]);
+      await Promise.all([
+        infrastructure.notifications.stop(),
+        infrastructure.pool.end(),
+        jobPool.end(),
+      ]);
+      logger.info('Server stopped');
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { LEAGUE_IDS } from '../../../dev/simulator/leagues/leagueCatalog.js';
+import {
+  getLatestWaiverRoundContract,
+  getWaiverRoundContract,
+} from '../../../src/http/contracts/waivers.js';
+import { startTestServer, type TestServer } from '../../support/testServer.js';
+
+const LIVE_GAMEWEEK = 21;
+const GAMEWEEK_WITHOUT_CLAIMS = 12;
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+function getRound(gameweek: number) {
+  return server.api.call(getWaiverRoundContract, {
+    params: { leagueId: LEAGUE_IDS.headToHead, gameweek },
+  });
+}
+
+function getLatestRound(leagueId: number = LEAGUE_IDS.headToHead) {
+  return server.api.call(getLatestWaiverRoundContract, { params: { leagueId } });
+}
+
+describe('GET /waivers', () => {
+  it("opens the next gameweek's round while a gameweek is live", async () => {
+    expect(await getLatestRound()).toMatchObject({
+      gameweek: LIVE_GAMEWEEK + 1,
+      state: 'open',
+      claims: [],
+    });
+  });
+
+  it("marks the impact of a live gameweek's moves as not final", async () => {
+    expect(await getLatestRound()).toMatchObject({
+      impactGameweek: LIVE_GAMEWEEK,
+      isImpactFinal: false,
+    });
+  });
+
+  it('has no impact before the first gameweek', async () => {
+    expect(await getRound(1)).toMatchObject({ impactGameweek: null, impacts: [] });
+  });
+
+  it('marks exactly the won players with the waiver badge', async () => {
+    const { claims, players } = await getRound(LIVE_GAMEWEEK);
+
+    const wonIds = claims
+      .filter(claim => claim.result === 'success')
+      .map(claim => claim.inPlayerId);
+    const markedIds = players.filter(player => player.viaWaiver).map(player => player.id);
+    expect(wonIds).not.toEqual([]);
+    expect(new Set(markedIds)).toEqual(new Set(wonIds));
+  });
+
+  it('returns a processed round for a week without claims', async () => {
+    expect(await getRound(GAMEWEEK_WITHOUT_CLAIMS)).toMatchObject({
+      state: 'processed',
+      hasTransactions: true,
+      claims: [],
+    });
+  });
+
+  it('reports a league that has not drafted', async () => {
+    expect(await getLatestRound(LEAGUE_IDS.notDrafted)).toMatchObject({ state: 'notDrafted' });
+  });
+
+  it('answers 400 for a gameweek outside the season', async () => {
+    const params = { leagueId: LEAGUE_IDS.headToHead, gameweek: 39 };
+
+    const error = await server.api.callExpectingError(getWaiverRoundContract, { params });
+
+    expect(error).toMatchObject({ status: 400, code: 'invalidRequest' });
+  });
+});

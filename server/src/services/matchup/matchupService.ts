@@ -41,11 +41,16 @@ export function createMatchupService({ seasonReader, leagueReader }: MatchupServ
     fetchMethod: (_key, _staleView, { context }) => loadLeagueView(leagueReader, context),
   });
 
-  function getLeagueView(source: LeagueViewSource): Promise<LeagueView> {
+  async function getLeagueView(source: LeagueViewSource): Promise<LeagueView> {
     const { season, leagueSnapshot, gameweek } = source;
     const dataVersion = `${season.season}:${season.version}:${leagueSnapshot.version}`;
     const key = `${leagueSnapshot.league.id}:${gameweek}:${dataVersion}`;
-    return views.forceFetch(key, { context: source });
+    const view = await views.forceFetch(key, { context: source });
+    // A failed read of the official subs changes no version, and only a new load retries it.
+    if (view.progress.isSettled && !view.scores.isSettled) {
+      views.delete(key);
+    }
+    return view;
   }
 
   async function getMatchup(request: MatchupRequest): Promise<MatchupReport> {

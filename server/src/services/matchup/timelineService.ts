@@ -64,11 +64,13 @@ export function createTimelineService({
   }
 
   async function loadTimeline(report: MatchupReport): Promise<Timeline> {
-    const { view, matchup } = report;
+    const { view, matchup, updatedAt } = report;
     if (matchup.state === 'upcoming') {
       return { items: [], forecastSamples: [] };
     }
-    const observations = await seasonReader.listObservations(view.gameweek);
+    const storedObservations = await seasonReader.listObservations(view.gameweek);
+    // A poll can commit after `view` was computed.
+    const observations = storedObservations.filter(({ observedAt }) => observedAt <= updatedAt);
     const history = { gameweek: view.gameweek, players: view.season.players, observations };
     return {
       items: buildTimeline(history, view, matchup),

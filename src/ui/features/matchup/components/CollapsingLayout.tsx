@@ -1,18 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
 import Animated, {
   Extrapolation,
   interpolate,
   useAnimatedReaction,
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useAnimatedStyle,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Refreshable } from '@ui/shared/components/controls/PullToRefresh';
-import { ScrollBody } from '@ui/shared/components/layout/ScrollBody';
+import { PullToRefresh, type Refreshable } from '@ui/shared/components/controls/PullToRefresh';
+import { useBottomPadding } from '@ui/shared/components/layout/ScrollBody';
 import { defineStyles } from '@ui/shared/theme/defineStyles';
-import { SPACING } from '@ui/shared/theme/tokens';
+import { GUTTER, SPACING } from '@ui/shared/theme/tokens';
 import { useChangeEffect } from '../hooks/useChangeEffect';
 import { COLLAPSED_CARD_HEIGHT } from './CollapsedScoreCard';
 
@@ -42,8 +42,10 @@ export function CollapsingLayout({
   children,
 }: CollapsingLayoutProps) {
   const styles = useStyles();
-  const scrollRef = useAnimatedRef<ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const paddingBottom = useBottomPadding();
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const pinOffset = Math.max(headerHeight - COLLAPSED_CARD_HEIGHT, FADE_DISTANCE);
@@ -73,11 +75,12 @@ export function CollapsingLayout({
   });
 
   return (
-    <ScrollBody
+    <Animated.ScrollView
       ref={scrollRef}
-      resource={resource}
+      refreshControl={<PullToRefresh resource={resource} />}
+      onScroll={trackScroll}
       stickyHeaderIndices={STICKY_INDICES}
-      contentContainerStyle={styles.scrollContent}
+      contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
     >
       <View
         style={styles.header}
@@ -92,12 +95,12 @@ export function CollapsingLayout({
         <View style={styles.toolbar}>{toolbar}</View>
       </View>
       <View style={styles.content}>{children}</View>
-    </ScrollBody>
+    </Animated.ScrollView>
   );
 }
 
 const useStyles = defineStyles(palette => ({
-  scrollContent: { gap: 0 },
+  scrollContent: { flexGrow: 1, paddingHorizontal: GUTTER },
   header: { gap: SPACING.md, marginBottom: -COLLAPSED_CARD_HEIGHT },
   collapsedHeader: { height: COLLAPSED_CARD_HEIGHT, backgroundColor: palette.background },
   toolbar: { paddingVertical: SPACING.md, backgroundColor: palette.background },

@@ -11,10 +11,15 @@ interface ScrollBodyProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
 }
 
-export function ScrollBody({ resource, contentContainerStyle, ...scrollProps }: ScrollBodyProps) {
+/** Keeps scrolled content clear of the home indicator, unless the tab bar already does. */
+export function useBottomPadding(): number {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = GUTTER + (isAboveTabBar ? 0 : insets.bottom);
+  return GUTTER + (isAboveTabBar ? 0 : insets.bottom);
+}
+
+export function ScrollBody({ resource, contentContainerStyle, ...scrollProps }: ScrollBodyProps) {
+  const paddingBottom = useBottomPadding();
 
   return (
     <ScrollView

@@ -1,6 +1,6 @@
 import type { PlayerProfile } from './forecastInput.js';
 import type { ExpectedGoals } from './goalsModel.js';
-import { MATCH_MINUTES, type MatchRecord } from './matchHistory.js';
+import { isAppearance, MATCH_MINUTES, type MatchRecord } from './matchHistory.js';
 import { GOALS_PARAMETERS, RATE_PARAMETERS } from './parameters.js';
 import { type Prior, shrinkRate, sumWithDecay } from './statistics.js';
 
@@ -51,7 +51,7 @@ export function estimatePlayerRates(
   const parameters = RATE_PARAMETERS;
   const { position } = player;
   const rankFactor = getDraftRankFactor(player);
-  const appearances = history.filter(match => match.minutes > 0);
+  const appearances = history.filter(isAppearance);
 
   function estimateRate(
     prior: Prior,

@@ -8,6 +8,7 @@ export const MATCH_MINUTES = 90;
 export interface MatchRecord {
   minutes: number;
   isStart: boolean;
+  points: number;
   goals: number;
   assists: number;
   expectedGoals: number;
@@ -40,6 +41,7 @@ function buildMatchRecord(
   return {
     minutes: performance.minutes,
     isStart: isStart(stats, performance),
+    points: performance.points,
     goals: getStatValue(performance, 'goals'),
     assists: getStatValue(performance, 'assists'),
     expectedGoals: stats.expectedGoals * gameweekShare,
@@ -73,8 +75,12 @@ export function buildMatchHistories(
   return histories;
 }
 
+export function isAppearance(match: MatchRecord): boolean {
+  return match.minutes > 0;
+}
+
 /** The number of matches since the player last had minutes. */
 export function countMissedMatches(history: readonly MatchRecord[]): number {
-  const latestAppearanceIndex = history.findIndex(match => match.minutes > 0);
+  const latestAppearanceIndex = history.findIndex(isAppearance);
   return latestAppearanceIndex === -1 ? history.length : latestAppearanceIndex;
 }

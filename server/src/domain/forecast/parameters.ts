@@ -7,52 +7,59 @@
 export const GOALS_PARAMETERS = {
   priorGoalsPerMatch: 1.43,
   leaguePriorWeight: 60,
-  homeFactor: 1.11,
+  homeFactor: 1.1,
   /** Change in log strength per step of official difficulty. */
-  attackPerDifficulty: 0.2,
-  defencePerDifficulty: 0.18,
-  attackPriorWeight: 12,
-  defencePriorWeight: 12,
+  attackPerDifficulty: 0.23,
+  defencePerDifficulty: 0.2,
+  attackPriorWeight: 18,
+  defencePriorWeight: 10,
   /** The rest of the evidence is goals scored. */
-  expectedGoalsWeight: 0.7,
-  decayPerGameweek: 0.97,
+  expectedGoalsWeight: 0.8,
+  decayPerGameweek: 0.966,
 };
 
 export const AVAILABILITY_PARAMETERS = {
   /** Flagged players play less often than their stated chance. */
-  statedChanceExponent: 1.5,
+  statedChanceExponent: 1.4,
   /** Share of flagged players who are available again one gameweek later. */
-  recoveryRate: { available: 1, doubtful: 0.5, injured: 0.12, suspended: 0.6, unavailable: 0 },
+  recoveryRate: { available: 1, doubtful: 0.22, injured: 0.1, suspended: 0.52, unavailable: 0 },
 };
 
 /** Logistic regression for starting a match. */
 export const START_COEFFICIENTS = {
-  intercept: -3.2,
-  lastMinutes: 1.5,
-  recentMinutes: 2.5,
-  seasonMinutes: 1.2,
-  recentAppearances: 0.8,
-  minutesBeforeAbsence: 1.5,
-  logMissedMatches: -0.2,
+  intercept: -3.76,
+  lastMinutes: 2.17,
+  lastStart: -1.43,
+  recentMinutes: 2.78,
+  seasonMinutes: 1.82,
+  recentAppearances: 0.64,
+  minutesBeforeAbsence: 2.2,
+  logMissedMatches: -0.21,
+  pointsPerAppearance: 0.375,
+  neverUsed: -1.35,
   goalkeeper: 0,
 };
 
 /** Logistic regression for coming on in a match that the player does not start. */
 export const SUBSTITUTE_COEFFICIENTS: typeof START_COEFFICIENTS = {
-  intercept: -1.2,
-  lastMinutes: 0,
-  recentMinutes: -0.5,
-  seasonMinutes: 0,
-  recentAppearances: 2.5,
-  minutesBeforeAbsence: 0.8,
-  logMissedMatches: -0.6,
-  goalkeeper: -3,
+  intercept: -1.54,
+  lastMinutes: 0.27,
+  lastStart: -0.72,
+  recentMinutes: -0.41,
+  seasonMinutes: 0.17,
+  recentAppearances: 1.96,
+  minutesBeforeAbsence: 1.64,
+  logMissedMatches: -0.34,
+  pointsPerAppearance: 0.23,
+  neverUsed: -1.34,
+  goalkeeper: -2.98,
 };
 
 export const MINUTES_PARAMETERS = {
-  recentDecayPerMatch: 0.6,
-  seasonDecayPerMatch: 0.93,
-  priorWeight: 0.3,
+  recentDecayPerMatch: 0.26,
+  seasonDecayPerMatch: 0.91,
+  priorWeight: 0.25,
+  pointsPrior: { mean: 2, weight: 2 },
   /** Prior share of minutes for a player without a draft rank. */
   unrankedShare: 0.35,
   /** The draft rank whose prior share of minutes is one half. */
@@ -61,27 +68,27 @@ export const MINUTES_PARAMETERS = {
   /** Starters per club, before its own formation is known. */
   priorStarterCount: { GK: 1, DEF: 4.1, MID: 4.7, FWD: 1.2 },
   formationDecayPerMatch: 0.8,
-  formationPriorWeight: 0.5,
-  shortagePriorWeight: 0.5,
+  formationPriorWeight: 0.65,
+  shortagePriorWeight: 0.64,
   /** How far a club's start odds move to fill its formation: 0 is not at all. */
-  shortageExponent: 2.5,
+  shortageExponent: 2.7,
   exitPriorWeight: 3,
   earlyExitRate: { GK: 0.01, DEF: 0.05, MID: 0.09, FWD: 0.08 },
-  lateExitRate: { GK: 0.005, DEF: 0.15, MID: 0.4, FWD: 0.45 },
+  lateExitRate: { GK: 0.005, DEF: 0.16, MID: 0.39, FWD: 0.47 },
   earlyExitMinute: 46,
   lateExitMinute: 75,
   substituteMinutes: 18,
 };
 
 export const RATE_PARAMETERS = {
-  decayPerMatch: 0.97,
+  decayPerMatch: 0.975,
   /** Share of the club's goals that a player scores, or assists, while on the pitch. */
-  goalShare: { GK: 0, DEF: 0.033, MID: 0.113, FWD: 0.26 },
-  assistShare: { GK: 0.002, DEF: 0.047, MID: 0.113, FWD: 0.115 },
-  goalPriorWeight: 8,
-  assistPriorWeight: 10,
-  expectedGoalsWeight: 0.8,
-  expectedAssistsWeight: 0.7,
+  goalShare: { GK: 0, DEF: 0.033, MID: 0.107, FWD: 0.267 },
+  assistShare: { GK: 0.002, DEF: 0.048, MID: 0.101, FWD: 0.146 },
+  goalPriorWeight: 9.3,
+  assistPriorWeight: 6.7,
+  expectedGoalsWeight: 0.86,
+  expectedAssistsWeight: 0.8,
   /** The game also awards assists for rebounds and penalties won. */
   assistsPerExpectedAssist: 1.4,
   /** Prior shares scale with (neutralDraftRank / (draft rank + offset)) ^ exponent. */
@@ -90,20 +97,20 @@ export const RATE_PARAMETERS = {
   draftRankExponent: 0.25,
   savesPerMatch: 3.1,
   /** Saves grow more slowly than the opponent's expected goals. */
-  savesExponent: 0.6,
-  savesPriorWeight: 12,
+  savesExponent: 0.75,
+  savesPriorWeight: 15,
   defensiveActionsPerMatch: { GK: 0, DEF: 7.9, MID: 8.5, FWD: 4.2 },
   defensiveActionsPriorWeight: 2,
   yellowCardsPerMatch: { GK: 0.08, DEF: 0.19, MID: 0.22, FWD: 0.18 },
-  yellowCardsPriorWeight: 20,
+  yellowCardsPriorWeight: 25,
   redCardsPerMatch: 0.007,
   penaltySavesPerSave: 0.004,
 };
 
 export const BONUS_PARAMETERS = {
-  perGoal: { GK: 1.5, DEF: 1.3, MID: 1.1, FWD: 1.25 },
-  perAssist: 0.45,
-  perCleanSheet: { GK: 0.8, DEF: 0.65, MID: 0.05, FWD: 0 },
+  perGoal: { GK: 1.1, DEF: 1.1, MID: 1.15, FWD: 1.25 },
+  perAssist: { GK: 0.75, DEF: 0.75, MID: 0.5, FWD: 0.2 },
+  perCleanSheet: { GK: 0.95, DEF: 0.55, MID: 0, FWD: 0 },
   /** How often, per 90 minutes left, a holder of provisional bonus is overtaken. */
   turnoverPerMatch: 1.2,
 };

@@ -112,7 +112,7 @@ function listPointSources(context: ScoringContext, minutes: number): PointSource
     },
     {
       expectedCount: rates.assists * matchShare,
-      getPoints: count => scoreWithBonus(count, rules.assistPoints, perAssist),
+      getPoints: count => scoreWithBonus(count, rules.assistPoints, perAssist[position]),
     },
     {
       expectedCount: rates.goalsConceded * matchShare,

@@ -1,7 +1,12 @@
 import { sumBy } from 'es-toolkit';
 import type { ScoringRules } from '../season.js';
 import type { PlayerProfile } from './forecastInput.js';
-import { countMissedMatches, MATCH_MINUTES, type MatchRecord } from './matchHistory.js';
+import {
+  countMissedMatches,
+  isAppearance,
+  MATCH_MINUTES,
+  type MatchRecord,
+} from './matchHistory.js';
 import { MINUTES_PARAMETERS, START_COEFFICIENTS, SUBSTITUTE_COEFFICIENTS } from './parameters.js';
 import { averageWithDecay, convertLogOdds, type Prior } from './statistics.js';
 
@@ -33,19 +38,21 @@ function getMinutesPrior({ draftRank }: PlayerProfile): Prior {
 }
 
 function extractFeatures(player: PlayerProfile, history: readonly MatchRecord[]): Features {
-  const { recentDecayPerMatch, seasonDecayPerMatch } = MINUTES_PARAMETERS;
+  const { recentDecayPerMatch, seasonDecayPerMatch, pointsPrior } = MINUTES_PARAMETERS;
   const prior = getMinutesPrior(player);
   const [lastMatch] = history;
+  const appearances = history.filter(isAppearance);
   const missedMatchCount = countMissedMatches(history);
   // The feed keeps no past flags, so any flag this season may explain the missed matches.
   const mayBeReturning = missedMatchCount > 0 && player.chanceOfPlaying !== null;
   return {
     intercept: 1,
     lastMinutes: lastMatch ? getMinutesShare(lastMatch) : prior.mean,
+    lastStart: lastMatch ? Number(lastMatch.isStart) : prior.mean,
     recentMinutes: averageWithDecay(history, recentDecayPerMatch, prior, getMinutesShare),
     seasonMinutes: averageWithDecay(history, seasonDecayPerMatch, prior, getMinutesShare),
     recentAppearances: averageWithDecay(history, recentDecayPerMatch, prior, match =>
-      Number(match.minutes > 0),
+      Number(isAppearance(match)),
     ),
     minutesBeforeAbsence: mayBeReturning
       ? averageWithDecay(
@@ -56,6 +63,13 @@ function extractFeatures(player: PlayerProfile, history: readonly MatchRecord[])
         )
       : 0,
     logMissedMatches: Math.log1p(missedMatchCount),
+    pointsPerAppearance: averageWithDecay(
+      appearances,
+      seasonDecayPerMatch,
+      pointsPrior,
+      match => match.points,
+    ),
+    neverUsed: Number(history.length > 0 && appearances.length === 0),
     goalkeeper: Number(player.position === 'GK'),
   };
 }
@@ -98,8 +112,7 @@ export function estimateRoleWhenFit(
   history: readonly MatchRecord[],
   rules: ScoringRules,
 ): SquadRole {
-  const matches =
-    player.chanceOfPlaying === null ? history : history.filter(match => match.minutes > 0);
+  const matches = player.chanceOfPlaying === null ? history : history.filter(isAppearance);
   const startProbability = averageWithDecay(
     matches,
     MINUTES_PARAMETERS.seasonDecayPerMatch,

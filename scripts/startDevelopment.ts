@@ -11,7 +11,7 @@ const { result } = concurrently(
     // concurrently replaces {@} with this script's arguments, such as --feed.
     { name: 'server', command: 'tsx dev/main.ts {@}', cwd: 'server' },
     { name: 'phone', command: 'react-native start --port 8081 --no-interactive' },
-    { name: 'preview', command: 'metro serve --config dev/preview/metro.config.js --port 8082' },
+    { name: 'preview', command: 'npm run --silent dev:preview' },
   ],
   {
     additionalArguments: process.argv.slice(2),

@@ -18,7 +18,7 @@ const SUGGESTED_LEAGUE_IDS = [
   LEAGUE_IDS.large,
 ];
 
-export type DevFeed = { teamNames: string[] } & (
+export type DevFeed = { suggestedTeams: { entryId: number; teamName: string }[] } & (
   | ({ kind: 'simulated' } & SimulatedFeed)
   | ({ kind: 'recording' } & ReplayFeed)
   | ({ kind: 'live' } & typeof LIVE_FEED)
@@ -36,15 +36,15 @@ export async function startDevFeed(
   clock: SimulatedClock,
 ): Promise<DevFeed> {
   if (source === 'live') {
-    return { kind: 'live', teamNames: [], ...LIVE_FEED };
+    return { kind: 'live', suggestedTeams: [], ...LIVE_FEED };
   }
   if (source !== undefined) {
     // npm changes the working directory and keeps the caller's in INIT_CWD.
     const feed = await startReplayFeed([path.resolve(process.env.INIT_CWD ?? '', source)], clock);
-    return { kind: 'recording', teamNames: feed.listTeamNames(), ...feed };
+    return { kind: 'recording', suggestedTeams: feed.listTeams(), ...feed };
   }
   const feed = await startSimulatedFeed({ clock });
   scheduleOpeningGoals(feed);
-  const teamNames = SUGGESTED_LEAGUE_IDS.map(id => getItem(feed.getLeague(id).entries, 0).teamName);
-  return { kind: 'simulated', teamNames, ...feed };
+  const suggestedTeams = SUGGESTED_LEAGUE_IDS.map(id => getItem(feed.getLeague(id).entries, 0));
+  return { kind: 'simulated', suggestedTeams, ...feed };
 }

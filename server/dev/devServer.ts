@@ -2,6 +2,7 @@ import cors from 'cors';
 import pretty from 'pino-pretty';
 import { parseConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/db/migrations.js';
+import { computeCadence } from '../src/domain/ingestion/cadence.js';
 import { createLogger } from '../src/logger.js';
 import { createPushSender } from '../src/modules/productionPushSender.js';
 import { createServer } from '../src/server.js';
@@ -18,7 +19,7 @@ import { startSmtpInbox } from './smtpInbox.js';
 /** The real feed keeps the production defaults. */
 const LOCAL_FEED_DEFAULTS = {
   ...RELAXED_RATE_LIMITS,
-  TEAM_INDEX_REQUESTS_PER_SECOND: '1000',
+  TEAM_INDEX_REQUESTS_PER_SECOND: '10',
   LIVE_POLL_INTERVAL_MS: '2000',
 };
 
@@ -50,21 +51,29 @@ export async function startDevServer({ feedSource, clockRate }: DevServerOptions
     middleware: [cors({ exposedHeaders: '*' })],
   });
   const runJobs = createImmediateJobRunner(server);
+  const { maxBackoffMs } = computeCadence(config.LIVE_POLL_INTERVAL_MS);
+  const controlsApp = createControlsApp({ feed, clock, inbox, maxBackoffMs, runJobs });
 
   // Listening comes before the reset, so a second start fails without emptying the first one's data.
-  const controls = await startHttpListener(createControlsApp({ feed, clock, inbox, runJobs }), {
+  const controls = await startHttpListener(controlsApp, {
     host: config.HOST,
     port: config.PORT === 0 ? 0 : config.PORT + 1,
   });
   await resetGameData(server.infrastructure.pool);
   clock.setRate(clockRate);
-  const apiPort = await server.start();
+  const apiUrl = `http://${config.HOST}:${await server.start()}`;
   await runJobs();
+  // Opening a team adds its league to the search index ahead of the index job.
+  await Promise.all(
+    feed.suggestedTeams.map(({ entryId }) =>
+      fetch(`${apiUrl}/matchup/${entryId}`, { method: 'HEAD' }),
+    ),
+  );
 
   return {
-    apiUrl: `http://${config.HOST}:${apiPort}`,
+    apiUrl,
     controlsUrl: controls.url,
-    teamNames: feed.teamNames,
+    teamNames: feed.suggestedTeams.map(team => team.teamName),
     async stop() {
       await controls.stop();
       await server.stop();

@@ -13,6 +13,8 @@ interface ControlsDependencies {
   feed: DevFeed;
   clock: SimulatedClock;
   inbox: SmtpInbox;
+  /** The server's longest pause after feed failures. */
+  maxBackoffMs: number;
   /** Resolves when the server has stored the feed's current state and sent its alerts. */
   runJobs: () => Promise<void>;
 }
@@ -30,15 +32,22 @@ function describeState({ feed, clock }: ControlsDependencies) {
     gameweek: feed.kind === 'simulated' ? feed.getGameweek().id : null,
     phase: feed.kind === 'simulated' ? feed.getPhase() : null,
     isFeedDown: feed.kind !== 'live' && feed.hasFaults(),
-    teamNames: feed.teamNames,
+    teamNames: feed.suggestedTeams.map(team => team.teamName),
   };
 }
 
-function createLocalFeedActions(feed: FeedServer, clock: SimulatedClock) {
+function createLocalFeedActions(feed: FeedServer, { clock, maxBackoffMs }: ControlsDependencies) {
+  function setFeedOutage({ isDown }: { isDown: boolean }) {
+    if (isDown) {
+      feed.addFault(ALL_PATHS, { kind: 'status', status: 503 });
+    } else {
+      feed.clearFaults();
+      clock.advanceBy(maxBackoffMs);
+    }
+  }
+
   return {
-    '/feed': defineAction(z.object({ isDown: z.boolean() }), ({ isDown }) =>
-      isDown ? feed.addFault(ALL_PATHS, { kind: 'status', status: 503 }) : feed.clearFaults(),
-    ),
+    '/feed': defineAction(z.object({ isDown: z.boolean() }), setFeedOutage),
     '/clock': defineAction(clockChangeSchema, ({ rate = clock.getRate(), advanceByMs }) => {
       clock.setRate(rate);
       clock.advanceBy(advanceByMs);
@@ -46,11 +55,9 @@ function createLocalFeedActions(feed: FeedServer, clock: SimulatedClock) {
   };
 }
 
-function createActions({
-  feed,
-  clock,
-  runJobs,
-}: ControlsDependencies): Record<string, ControlAction> {
+function createActions(dependencies: ControlsDependencies): Record<string, ControlAction> {
+  const { feed, clock, runJobs } = dependencies;
+
   async function stepThroughTimes(times: number[]) {
     for (const time of times) {
       clock.setTime(time);
@@ -61,12 +68,12 @@ function createActions({
   switch (feed.kind) {
     case 'simulated':
       return {
-        ...createLocalFeedActions(feed, clock),
+        ...createLocalFeedActions(feed, dependencies),
         ...createSimulationActions(feed, stepThroughTimes),
       };
     case 'recording':
       return {
-        ...createLocalFeedActions(feed, clock),
+        ...createLocalFeedActions(feed, dependencies),
         '/step': () => {
           const [time] = feed.listUpcomingSnapshotTimes();
           invariant(time, 'The recording has no further snapshot');

@@ -10,6 +10,7 @@ import {
   listPublicEntries,
 } from './recordedResponses.js';
 import { readRecording } from './recording.js';
+import { rewindSchedule } from './scheduleRewind.js';
 
 export type ReplayFeed = Awaited<ReturnType<typeof startReplayFeed>>;
 
@@ -20,22 +21,28 @@ export type ReplayFeed = Awaited<ReturnType<typeof startReplayFeed>>;
 export async function startReplayFeed(directories: string[], clock: SimulatedClock) {
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'draftside-replay-'));
   const layers = directories.flatMap(directory => readRecording(directory, temporaryDirectory));
-  const listLayersAt = (time: number) => layers.filter(layer => layer.time <= time);
   const snapshotTimes = uniq(layers.map(layer => layer.time))
     .filter(Number.isFinite)
     .sort((first, second) => first - second);
 
+  function getResponse(requestPath: string, time: number) {
+    const response = getRecordedResponse(
+      layers.filter(layer => layer.time <= time),
+      requestPath,
+    );
+    const isSchedule = requestPath === '/classic/fixtures/' && response.status === 200;
+    return isSchedule && snapshotTimes.length > 0 ? rewindSchedule(response, time) : response;
+  }
+
   clock.setTime(snapshotTimes[0] ?? estimateRecordingTime(layers));
-  const server = await startFeedServer(
-    (requestPath, time) => getRecordedResponse(listLayersAt(time), requestPath),
-    clock,
-  );
+  const server = await startFeedServer(getResponse, clock);
 
   return {
     ...server,
     snapshotTimes,
     listUpcomingSnapshotTimes: () => snapshotTimes.filter(time => time > clock.getTime()),
-    listTeamNames: () => listPublicEntries(layers).map(entry => entry.name),
+    listTeams: () =>
+      listPublicEntries(layers).map(({ id, name }) => ({ entryId: id, teamName: name })),
     stop: async () => {
       await server.stop();
       await rm(temporaryDirectory, { recursive: true });

@@ -9,9 +9,9 @@ import type { RequestQueue } from './requestQueue.js';
 
 const USER_AGENT = 'Draftside/1.0 (companion app for draft leagues; reads public league data)';
 
-export type RequestOutcome = 'success' | 'notFound' | 'failure';
+type RequestOutcome = 'success' | 'notFound' | 'failure';
 
-export interface HttpClientDependencies {
+interface HttpClientDependencies {
   baseUrl: string;
   timeoutMs: number;
   clock: Clock;
@@ -22,11 +22,22 @@ export interface HttpClientDependencies {
 
 export type HttpClient = ReturnType<typeof createHttpClient>;
 
+/** Reports the first problem only: a changed field would otherwise be logged once per player. */
+function parseBody(text: string, schema: z.ZodType): unknown {
+  const { data, error } = schema.safeParse(JSON.parse(text));
+  const issue = error?.issues[0];
+  if (issue) {
+    throw new Error(`${['body', ...issue.path].join('.')}: ${issue.message}`);
+  }
+  return data;
+}
+
 /** A client for one feed host. */
 export function createHttpClient(dependencies: HttpClientDependencies) {
   const { baseUrl, timeoutMs, clock, cadence, requestQueue, onRequest } = dependencies;
   const backoff = createBackoff(clock, cadence);
-  const mergeRequests = createSingleFlight<unknown>();
+  const mergeQueuedRequests = createSingleFlight<unknown>();
+  const mergeOpenRequests = createSingleFlight<unknown>();
 
   function assertNotPaused(path: string) {
     if (backoff.isPaused(path)) {
@@ -50,14 +61,10 @@ export function createHttpClient(dependencies: HttpClientDependencies) {
     if (!response.ok) {
       throw new Error(`HTTP status ${response.status}`);
     }
-    return schema.parse(JSON.parse(body));
+    return parseBody(body, schema);
   }
 
   async function runRequest(path: string, schema: z.ZodType, priority: RequestPriority) {
-    assertNotPaused(path);
-    await requestQueue.acquirePermit(priority);
-    // Another request can get a 429 while this one is queued.
-    assertNotPaused(path);
     try {
       const body = await sendRequest(path, schema);
       backoff.recordSuccess(path);
@@ -70,10 +77,22 @@ export function createHttpClient(dependencies: HttpClientDependencies) {
     }
   }
 
+  async function queueRequest(path: string, schema: z.ZodType, priority: RequestPriority) {
+    assertNotPaused(path);
+    await requestQueue.acquirePermit(priority);
+    // Another request can get a 429 while this one is queued.
+    assertNotPaused(path);
+    return mergeOpenRequests(path, () => runRequest(path, schema, priority));
+  }
+
   return {
     /** Resolves to null on 404. Rejects with feedUnavailable on any other error or an invalid body. */
     fetchJson<Body>(path: string, schema: z.ZodType<Body>, priority: RequestPriority) {
-      return mergeRequests(path, () => runRequest(path, schema, priority)) as Promise<Body | null>;
+      // Queued requests merge within a priority only, so that none waits at a lower one.
+      const body = mergeQueuedRequests(`${priority}:${path}`, () =>
+        queueRequest(path, schema, priority),
+      );
+      return body as Promise<Body | null>;
     },
   };
 }

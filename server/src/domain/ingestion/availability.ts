@@ -1,5 +1,6 @@
 import type { AvailabilityChangedEvent } from '../feedEvents.js';
 import type { Player } from '../season.js';
+import { OLDER_RESPONSE_TIMEOUT_MS } from './cadence.js';
 
 const FULL_CHANCE = 100;
 
@@ -30,4 +31,22 @@ export function detectAvailabilityChanges(
     };
   });
   return changes.length > 0 ? [{ type: 'availabilityChanged', changes }] : [];
+}
+
+function getLatestNewsTime(players: readonly Player[]): number {
+  return Math.max(
+    0,
+    ...players.map(({ newsAddedAt }) => (newsAddedAt ? Date.parse(newsAddedAt) : 0)),
+  );
+}
+
+/** A response that lacks recent stored news comes from a cache, and would report a false recovery. */
+export function lacksRecentNews(
+  players: readonly Player[],
+  storedPlayers: readonly Player[],
+  now: Date,
+): boolean {
+  const storedNewsTime = getLatestNewsTime(storedPlayers);
+  const isRecent = now.getTime() - storedNewsTime < OLDER_RESPONSE_TIMEOUT_MS;
+  return isRecent && getLatestNewsTime(players) < storedNewsTime;
 }

@@ -1,6 +1,6 @@
 import { pickBy, range } from 'es-toolkit';
 import type { ScoringIncident } from '../feedEvents.js';
-import type { PlayerGameweek } from '../season.js';
+import type { GameweekStats, PlayerGameweek } from '../season.js';
 
 type IncidentSubject = Pick<ScoringIncident, 'fixtureId' | 'playerId' | 'stat'>;
 
@@ -51,9 +51,9 @@ function addIncidents({ subject, activeNumbers, lastNumber }: LedgerEntry, count
   return { entry, incidents };
 }
 
-function withdrawIncidents(previous: LedgerEntry, count: number, isFinal: boolean) {
+function withdrawIncidents(previous: LedgerEntry, count: number, isSettled: boolean) {
   const { subject, activeNumbers, unconfirmedCount } = previous;
-  const confirmedCount = isFinal
+  const confirmedCount = isSettled
     ? count
     : Math.max(count, unconfirmedCount ?? activeNumbers.length);
   const incidents = activeNumbers
@@ -73,11 +73,10 @@ function withdrawIncidents(previous: LedgerEntry, count: number, isFinal: boolea
   return { entry, incidents };
 }
 
-/** With `isFinal`, a decrease counts at once, because a settled gameweek is not polled again. */
+/** A decrease needs two consecutive polls, except at settlement, after which there is no poll. */
 export function detectIncidents(
   previousLedger: IncidentLedger,
-  playerStats: Iterable<PlayerGameweek>,
-  isFinal: boolean,
+  { playerStats, isSettled }: GameweekStats,
 ): { ledger: IncidentLedger; incidents: ScoringIncident[] } {
   // A stat line disappears from the feed when its count falls to 0.
   const zeroCounts = Object.entries(previousLedger).map(
@@ -85,12 +84,15 @@ export function detectIncidents(
   );
   const ledger: IncidentLedger = {};
   const incidents: ScoringIncident[] = [];
-  for (const [key, { subject, count }] of new Map([...zeroCounts, ...indexCounts(playerStats)])) {
+  for (const [key, { subject, count }] of new Map([
+    ...zeroCounts,
+    ...indexCounts(playerStats.values()),
+  ])) {
     const emptyEntry = { subject, activeNumbers: [], lastNumber: 0, unconfirmedCount: null };
     const previous = previousLedger[key] ?? emptyEntry;
     const result =
       count < previous.activeNumbers.length
-        ? withdrawIncidents(previous, count, isFinal)
+        ? withdrawIncidents(previous, count, isSettled)
         : addIncidents(previous, count);
     ledger[key] = result.entry;
     incidents.push(...result.incidents);

@@ -55,9 +55,9 @@ export function detectFixtureChanges(previous: LiveData, live: LiveData) {
   };
 }
 
-export function listChangedPlayerStats(live: LiveData, previous?: LiveData): PlayerGameweek[] {
+export function listChangedPlayerStats(previous: LiveData, live: LiveData): PlayerGameweek[] {
   return [...live.playerStats.values()].filter(
-    stats => !isEqual(stats, previous?.playerStats.get(stats.playerId)),
+    stats => !isEqual(stats, previous.playerStats.get(stats.playerId)),
   );
 }
 

@@ -1,5 +1,4 @@
 import { isEqual } from 'es-toolkit';
-import type { LiveUpdatedEvent } from '../feedEvents.js';
 import type { GameStatus, GameweekStats } from '../season.js';
 import { getElapsedMs, OLDER_RESPONSE_TIMEOUT_MS } from './cadence.js';
 import {
@@ -8,15 +7,8 @@ import {
   resolveGameStatus,
   type GameReport,
 } from './gameStatus.js';
-import { carryOverLedger, detectIncidents } from './incidents.js';
-import {
-  affectsScores,
-  detectFixtureChanges,
-  isOlderLiveData,
-  listChangedPlayerStats,
-  toGameweekStats,
-  type LiveData,
-} from './liveData.js';
+import { isOlderLiveData, toGameweekStats, type LiveData } from './liveData.js';
+import { applyLiveStats } from './livePoll.js';
 import type { PollState, SeasonUpdate } from './storedSeason.js';
 
 /** The stored state that a poll is compared with. */
@@ -38,7 +30,7 @@ export function createEmptyBaseline(report: GameReport): PollBaseline {
     gameweekStats: new Map(),
     pollState: {
       isWaiverFlagStale,
-      liveReadAt: null,
+      lastLiveRead: null,
       olderResponsesSince: null,
       incidentLedger: {},
     },
@@ -82,96 +74,62 @@ export function findDueGameweek(
 ): number | null {
   const { currentGameweek, isCurrentGameweekFinished } = applyReport(baseline, report, now).status;
   const stats = currentGameweek === null ? undefined : baseline.gameweekStats.get(currentGameweek);
-  const { liveReadAt } = baseline.pollState;
-  if (!stats || liveReadAt === null) {
+  if (!stats) {
     return currentGameweek;
   }
-  const isDue = isCurrentGameweekFinished
-    ? !stats.isSettled
-    : needsEveryPoll(stats, baseline.pollState, now) ||
-      getElapsedMs(liveReadAt, now) >= idleIntervalMs;
-  return isDue ? currentGameweek : null;
+  const { lastLiveRead } = baseline.pollState;
+  const isIdlePollDue = !lastLiveRead || getElapsedMs(lastLiveRead.readAt, now) >= idleIntervalMs;
+  const isDue =
+    isCurrentGameweekFinished || isIdlePollDue || needsEveryPoll(stats, baseline.pollState, now);
+  return isDue && !stats.isSettled ? currentGameweek : null;
 }
 
-/** A gameweek's first response raises no event. */
-function applyLiveStats(
-  { gameweekStats, pollState }: PollBaseline,
-  stats: GameweekStats,
+function applyLiveData(
+  baseline: PollBaseline,
+  live: PollResponses['live'],
+  status: GameStatus,
   now: Date,
 ) {
-  const { gameweek, fixtures, playerStats, isSettled } = stats;
-  const previous = gameweekStats.get(gameweek);
-  const { ledger, incidents } = detectIncidents(
-    previous ? pollState.incidentLedger : carryOverLedger(pollState.incidentLedger),
-    playerStats.values(),
-    isSettled,
-  );
-  const observedAt = now.toISOString();
-  const changedPlayerStats = listChangedPlayerStats(stats, previous);
-  const hasChanged =
-    changedPlayerStats.length > 0 ||
-    isSettled !== previous?.isSettled ||
-    !isEqual(fixtures, previous.fixtures);
-  const events: LiveUpdatedEvent[] = [];
-  if (previous && (hasChanged || incidents.length > 0)) {
-    events.push({
-      type: 'liveUpdated',
-      gameweek,
-      observationGapMs: getElapsedMs(pollState.liveReadAt ?? observedAt, now),
-      incidents,
-      ...detectFixtureChanges(previous, stats),
-      changedPlayerIds: changedPlayerStats
-        .filter(changed => affectsScores(changed, previous))
-        .map(changed => changed.playerId),
-    });
+  if (live === 'failed' || live === 'notDue') {
+    return { isDiscarded: false };
   }
-  const observation = { gameweek, observedAt, fixtures: [...fixtures], changedPlayerStats };
-  return {
-    events,
-    pollState: { liveReadAt: observedAt, incidentLedger: ledger },
-    changedParts: hasChanged ? { gameweekStats: [stats], observation } : {},
-  };
-}
-
-function shouldDiscardLiveData(baseline: PollBaseline, live: LiveData, now: Date): boolean {
   const stored = baseline.gameweekStats.get(live.gameweek);
-  const isOlder = stored !== undefined && isOlderLiveData(live, stored);
-  return isOlder && !acceptsOlderResponses(baseline.pollState, now);
+  if (stored && isOlderLiveData(live, stored) && !acceptsOlderResponses(baseline.pollState, now)) {
+    return { isDiscarded: true };
+  }
+  const stats = toGameweekStats(live, status);
+  const { incidentLedger, ...result } = applyLiveStats(stats, stored, baseline.pollState, now);
+  const lastLiveRead = { gameweek: live.gameweek, readAt: now.toISOString() };
+  return {
+    isDiscarded: false,
+    accepted: { ...result, pollState: { incidentLedger, lastLiveRead } },
+  };
 }
 
 /** Compares one poll with the stored state. `updatedAt` advances only if the scores are current. */
 export function applyPoll(
   baseline: PollBaseline,
-  { report, live }: PollResponses,
+  responses: PollResponses,
   now: Date,
 ): SeasonUpdate & { pollState: PollState } {
-  const { status, isWaiverFlagStale, isDiscarded } = applyReport(baseline, report, now);
-  const hasLiveData = live !== 'failed' && live !== 'notDue';
-  const isLiveDataDiscarded = hasLiveData && shouldDiscardLiveData(baseline, live, now);
-  const liveResult =
-    hasLiveData && !isLiveDataDiscarded
-      ? applyLiveStats(baseline, toGameweekStats(live, status), now)
-      : undefined;
+  const report = applyReport(baseline, responses.report, now);
+  const { status, isWaiverFlagStale } = report;
+  const live = applyLiveData(baseline, responses.live, status, now);
 
-  const isReportAccepted = report !== 'failed' && !isDiscarded;
-  const needsLiveData = live !== 'notDue' && !status.isCurrentGameweekFinished;
-  const isCurrent = liveResult !== undefined || (isReportAccepted && !needsLiveData);
-  let { olderResponsesSince } = baseline.pollState;
-  if (isDiscarded || isLiveDataDiscarded) {
-    olderResponsesSince ??= now.toISOString();
+  const isReportAccepted = responses.report !== 'failed' && !report.isDiscarded;
+  const needsLiveData = responses.live !== 'notDue' && !status.isCurrentGameweekFinished;
+  const isCurrent = live.accepted !== undefined || (isReportAccepted && !needsLiveData);
+  const pollState = { ...baseline.pollState, ...live.accepted?.pollState, isWaiverFlagStale };
+  if (report.isDiscarded || live.isDiscarded) {
+    pollState.olderResponsesSince ??= now.toISOString();
   } else if (isCurrent) {
-    olderResponsesSince = null;
+    pollState.olderResponsesSince = null;
   }
   return {
-    ...liveResult?.changedParts,
+    ...live.accepted?.changedParts,
     status: isEqual(status, baseline.status) ? undefined : status,
     updatedAt: isCurrent ? now.toISOString() : undefined,
-    pollState: {
-      ...baseline.pollState,
-      ...liveResult?.pollState,
-      isWaiverFlagStale,
-      olderResponsesSince,
-    },
-    events: [...(liveResult?.events ?? []), ...detectWaiversProcessed(baseline.status, status)],
+    pollState,
+    events: [...(live.accepted?.events ?? []), ...detectWaiversProcessed(baseline.status, status)],
   };
 }

@@ -28,8 +28,8 @@ export interface Catalog {
 /** What one poll passes to the next. */
 export interface PollState {
   isWaiverFlagStale: boolean;
-  /** The last accepted live response. */
-  liveReadAt: IsoInstant | null;
+  /** The last accepted live response, which `incidentLedger` describes. */
+  lastLiveRead: { gameweek: number; readAt: IsoInstant } | null;
   /** The start of an unbroken run of polls with a response that is older than the stored state. */
   olderResponsesSince: IsoInstant | null;
   incidentLedger: IncidentLedger;

@@ -29,6 +29,13 @@ function estimateHeapBytes({ snapshot: { league, transactions } }: StoredLeague)
   );
 }
 
+/** Results computed from a snapshot are cached by its identity. */
+function reuseSnapshot(loaded: StoredLeague, cached?: StoredLeague): StoredLeague {
+  return cached?.snapshot.version === loaded.snapshot.version
+    ? { ...loaded, snapshot: cached.snapshot }
+    : loaded;
+}
+
 function formatKey({ season, leagueId }: LeagueKey): string {
   return `${season}:${leagueId}`;
 }
@@ -80,7 +87,8 @@ export function createLeagueCache(
 
   function reloadLeague(key: LeagueKey): Promise<StoredLeague | undefined> {
     return mergeLeagueLoads(`${formatKey(key)}:${getLatestVersion(key)}`, async () => {
-      const stored = await findLeague(database, key);
+      const loaded = await findLeague(database, key);
+      const stored = loaded && reuseSnapshot(loaded, leagues.get(formatKey(key)));
       leagues.set(formatKey(key), stored);
       recordVersion({ ...key, version: stored?.snapshot.version ?? 0 });
       return stored;

@@ -24,12 +24,12 @@ export function createLeagueReader(
   context: IngestionContext,
   { seasonReader, cache, ingestion }: LeagueReaderDependencies,
 ): LeagueReader {
-  const { database, clock, logger, cadence } = context;
+  const { database, clock, cadence } = context;
   const mergeFirstLoads = createSingleFlight<LeagueSnapshot>();
   const mergeLineupLoads = createSingleFlight<void>();
-  const outdatedRefreshes = createBackgroundRefreshes(logger, Infinity);
+  const outdatedRefreshes = createBackgroundRefreshes(context, Infinity);
   // Nothing is known to have changed in an expired league, so under load its refresh is skipped.
-  const expiryRefreshes = createBackgroundRefreshes(logger, MAX_CONCURRENT_EXPIRY_REFRESHES);
+  const expiryRefreshes = createBackgroundRefreshes(context, MAX_CONCURRENT_EXPIRY_REFRESHES);
 
   async function loadNewLeague(season: SeasonSnapshot, leagueId: number) {
     const isKnown = await isLeagueIndexed(database, { season: season.season, leagueId });
@@ -62,8 +62,10 @@ export function createLeagueReader(
       return stored.snapshot;
     }
     await (freshness === 'outdated'
-      ? outdatedRefreshes.run(`${leagueId}`, () => refreshLeague(season, leagueId, 'user'))
-      : expiryRefreshes.run(`${leagueId}`, () => refreshLeague(season, leagueId, 'periodic')));
+      ? outdatedRefreshes.runRefresh(`${leagueId}`, () => refreshLeague(season, leagueId, 'user'))
+      : expiryRefreshes.runRefresh(`${leagueId}`, () =>
+          refreshLeague(season, leagueId, 'periodic'),
+        ));
     return ((await cache.findLeague(key)) ?? stored).snapshot;
   }
 
@@ -80,7 +82,7 @@ export function createLeagueReader(
     const loadLineups = () => ingestion.ingestLineups(season, request, 'user');
     const hasStoredCopies = entryIds.every(entryId => lineups.has(entryId));
     await (hasStoredCopies
-      ? outdatedRefreshes.run(`${leagueId}:${gameweek}`, loadLineups)
+      ? outdatedRefreshes.runRefresh(`${leagueId}:${gameweek}`, loadLineups)
       : mergeLineupLoads(`${league.version}:${gameweek}`, loadLineups));
     return cache.getLineups(key, gameweek);
   }

@@ -1,5 +1,5 @@
 import { chunk, isEqual, range } from 'es-toolkit';
-import { detectAvailabilityChanges } from '../../domain/ingestion/availability.js';
+import { detectAvailabilityChanges, lacksRecentNews } from '../../domain/ingestion/availability.js';
 import { mayBeNewSeason } from '../../domain/ingestion/gameStatus.js';
 import { toGameweekStats } from '../../domain/ingestion/liveData.js';
 import {
@@ -78,12 +78,16 @@ export function createSeasonIngestion({
   async function storeCatalog(catalog: Catalog, stored: StoredSeason) {
     if (catalog.season !== stored.snapshot.season) {
       await startSeason(catalog);
-    } else if (!isEqual(catalog, stored.catalog)) {
-      await seasonStore.updateSeason(catalog.season, ({ snapshot }) => ({
-        catalog,
-        events: detectAvailabilityChanges(snapshot.players, catalog.players),
-      }));
+      return;
     }
+    const isOlder = lacksRecentNews(catalog.players, stored.catalog.players, clock.now());
+    if (isOlder || isEqual(catalog, stored.catalog)) {
+      return;
+    }
+    await seasonStore.updateSeason(catalog.season, ({ snapshot }) => ({
+      catalog,
+      events: detectAvailabilityChanges(snapshot.players, catalog.players),
+    }));
   }
 
   async function pollStoredSeason(stored: StoredSeason) {

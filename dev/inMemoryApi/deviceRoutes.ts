@@ -74,5 +74,7 @@ export const DEVICE_ROUTES = [
 
   defineRoute<'deleteSession'>('DELETE /auth/session', endSession),
 
-  defineRoute<'deleteAccount'>('DELETE /account', endSession),
+  defineRoute<'deleteAccount'>('DELETE /account', input =>
+    input.sessionToken === null ? throwApiError(401, 'sessionExpired') : endSession(input),
+  ),
 ];

@@ -40,3 +40,7 @@ export function pressButton(name: string | RegExp): Promise<void> {
 export function enterText(label: string, text: string): Promise<void> {
   return flushUpdates(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
+
+export function openTab(title: string): Promise<void> {
+  return pressButton(new RegExp(`^${title}, tab`));
+}

@@ -15,6 +15,15 @@ jest.mock(
 
 setUpTests();
 
+// @gorhom/bottom-sheet logs these whenever a sheet renders without native views.
+const BOTTOM_SHEET_WARNING = /Dependencies should only be used on the web|scrollable node handle/;
+const logWarning = console.warn;
+console.warn = (...parts: unknown[]) => {
+  if (!BOTTOM_SHEET_WARNING.test(String(parts[0]))) {
+    logWarning(...parts);
+  }
+};
+
 beforeEach(async () => {
   jest.useFakeTimers({
     now: Date.parse(MATCHDAY_TIME),

@@ -81,6 +81,7 @@ export async function launchDataLayer(api: InMemoryApi, options: LaunchOptions =
     ...services,
     api,
     dataLayer,
+    getTeamNames: () => dataLayer.stores.teamLinks.getState().teamLinks.map(team => team.teamName),
     setOnline: (isOnline: boolean) => flushUpdates(() => system.setOnline(isOnline)),
     setAppState: (status: AppStateStatus) => flushUpdates(() => system.setAppState(status)),
     receiveMessage: (message: ServerMessage) =>
@@ -96,4 +97,9 @@ export function startDataLayer(options: InstallOptions & LaunchOptions = {}) {
 export async function stopDataLayer(): Promise<void> {
   await advanceTime(CACHE_WRITE_DELAY_MS);
   runningDataLayer?.stop();
+}
+
+export async function restartDataLayer(api: InMemoryApi, options?: LaunchOptions) {
+  await stopDataLayer();
+  return launchDataLayer(api, options);
 }

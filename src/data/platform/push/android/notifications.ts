@@ -10,6 +10,7 @@ import type { NotificationChannel, NotificationText } from '@domain/notification
 import type { PushMessage } from '@domain/pushService';
 
 export const KICKOFF_ID = 'scoreCard:kickoff';
+const KICKOFF_TIMEOUT_MS = 2 * 60 * 60_000;
 
 /** Stopping the service removes its notification asynchronously, so the two cards need two ids. */
 const SERVICE_CARD_ID = 'scoreCard:service';
@@ -67,7 +68,8 @@ export function buildAlert(message: PushMessage): Notification {
 }
 
 export function buildKickoffNotice(text: NotificationText): Notification {
-  return { ...buildNotification(text, 'scoreCard'), id: KICKOFF_ID };
+  const notification = buildNotification(text, 'scoreCard', { timeoutAfter: KICKOFF_TIMEOUT_MS });
+  return { ...notification, id: KICKOFF_ID };
 }
 
 export function buildServiceCard(card: LiveCard, text: NotificationText, dismissLabel: string): Notification {

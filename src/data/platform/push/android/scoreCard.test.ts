@@ -5,6 +5,7 @@ import { buildLiveCard } from '../../../../../dev/inMemoryApi/fixtures/liveCard'
 import { notificationCenter } from '../../../../../tests/support/native/fakeNotifeeModule';
 import { sendBackgroundEvent, startPhonePush } from '../../../../../tests/support/native/phonePush';
 import { MINUTE_MS } from '../../../../../tests/support/time';
+import { KICKOFF_ID } from './notifications';
 
 const AS_SERVICE = { android: { asForegroundService: true, ongoing: true } };
 const WITHOUT_SERVICE = { android: { asForegroundService: false, ongoing: false } };
@@ -72,6 +73,22 @@ describe('Android score card', () => {
     await pushService.updateLiveActivity(buildLiveCard());
 
     expect(notificationCenter.displayed).toMatchObject([AS_SERVICE]);
+  });
+
+  it('replaces the kickoff notice', async () => {
+    notificationCenter.displayed = [{ id: KICKOFF_ID }];
+
+    await startCard();
+
+    expect(notificationCenter.displayed).toMatchObject([AS_SERVICE]);
+  });
+
+  it('leaves the kickoff notice while the server has no card', async () => {
+    notificationCenter.displayed = [{ id: KICKOFF_ID }];
+
+    await startPhonePush().pushService.endLiveActivity(null);
+
+    expect(notificationCenter.displayed).toEqual([{ id: KICKOFF_ID }]);
   });
 
   it('does not start without notification permission', async () => {

@@ -58,8 +58,9 @@ export function createScoreCard(context: PushContext) {
     await service.stop();
   }
 
+  /** The kickoff notice stays, because the server has no card until the feed reports kickoff. */
   async function removeCard(): Promise<void> {
-    await notifee.cancelDisplayedNotifications([KICKOFF_ID, STATIC_CARD_ID]);
+    await notifee.cancelDisplayedNotifications([STATIC_CARD_ID]);
     await service.stop();
   }
 

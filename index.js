@@ -1,0 +1,17 @@
+import { AppRegistry } from 'react-native';
+import { requireApiUrl } from '@data/platform/apiUrl';
+import { createCrashlyticsReporter } from '@data/platform/crashlyticsReporter';
+import { createPhoneServices } from '@data/platform/phoneServices';
+import { createApp } from '@ui/app/createApp';
+import { notificationFormatter } from '@ui/shared/format/notificationFormatter';
+import { name as appName } from './app.json';
+
+const services = createPhoneServices({
+  crashReporter: createCrashlyticsReporter(),
+  apiUrl: requireApiUrl(),
+  getCurrentTime: Date.now,
+  notificationFormatter,
+});
+const App = createApp(services);
+
+AppRegistry.registerComponent(appName, () => App);

@@ -77,6 +77,8 @@ export function createJobRunner(jobs: Job[], pool: pg.Pool, logger: Logger) {
         pollInterval: QUEUE_POLL_INTERVAL_MS,
         noHandleSignals: true,
         parsedCronItems: [],
+        // Batched completions are retried and flushed by stop(); unbatched ones are never awaited.
+        preset: { worker: { completeJobBatchDelay: 0 } },
         logger: new WorkerLogger(
           () => (level, message) => logger[LOG_LEVEL_BY_WORKER_LEVEL[level]](message),
         ),

@@ -15,6 +15,9 @@ const requestSchema = z.object({
   notifications: z.array(notificationSchema).min(1).max(MAX_NOTIFICATIONS_PER_REQUEST),
 });
 
+/** A number is the HTTP status to answer with. */
+type Outage = number | 'connectionReset';
+
 export type ReceivedNotification = z.output<typeof notificationSchema>;
 export type MockGateway = Awaited<ReturnType<typeof startMockGateway>>;
 
@@ -23,7 +26,7 @@ export async function startMockGateway() {
   const requests: ReceivedNotification[][] = [];
   const acceptedNotifications: ReceivedNotification[] = [];
   const errorByToken = new Map<string, string>();
-  let outageStatus: number | null = null;
+  let currentOutage: Outage | null = null;
 
   const app = express().post('/api/push', express.json({ limit: '1mb' }), (request, response) => {
     const notifications = requestSchema.safeParse(request.body).data?.notifications;
@@ -32,8 +35,12 @@ export async function startMockGateway() {
       return;
     }
     requests.push(notifications);
-    if (outageStatus !== null) {
-      response.sendStatus(outageStatus);
+    if (currentOutage === 'connectionReset') {
+      request.socket.destroy();
+      return;
+    }
+    if (currentOutage !== null) {
+      response.sendStatus(currentOutage);
       return;
     }
     const logs = [];
@@ -67,9 +74,9 @@ export async function startMockGateway() {
       errorByToken.delete(token);
     },
 
-    /** Answers every request with the HTTP `status`; null ends the outage. */
-    setOutage(status: number | null) {
-      outageStatus = status;
+    /** Fails every request; null ends the outage. */
+    setOutage(outage: Outage | null) {
+      currentOutage = outage;
     },
 
     async stop() {

@@ -24,8 +24,8 @@ export async function startSmtpInbox(onMessage?: (message: InboxMessage) => void
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onConnect(_session, callback) {
-      callback(isDown ? new Error('Service not available') : undefined);
+    onRcptTo({ address }, _session, callback) {
+      callback(isDown ? new Error(`Cannot accept mail for <${address}>`) : undefined);
     },
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {

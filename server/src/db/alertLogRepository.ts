@@ -1,4 +1,4 @@
-import { desc, eq, isNotNull, lt, lte, min, sql } from 'drizzle-orm';
+import { desc, eq, isNotNull, lt, min, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { CATEGORY_BY_KIND } from '../domain/alerts/alert.js';
 import {
@@ -9,21 +9,6 @@ import {
 import type { Platform, PushEnvironment } from '../domain/devices/device.js';
 import type { Database } from './database.js';
 import { alertLog } from './schema/alertLog.js';
-import { devices } from './schema/devices.js';
-
-const alertColumns = {
-  id: alertLog.id,
-  kind: alertLog.kind,
-  dedupeKey: alertLog.dedupeKey,
-  title: alertLog.title,
-  body: alertLog.body,
-  playerIds: alertLog.playerIds,
-  link: alertLog.link,
-  isSilent: alertLog.isSilent,
-  wasPushed: alertLog.wasPushed,
-  createdAt: alertLog.createdAt,
-  expiresAt: alertLog.expiresAt,
-};
 
 type AlertRow = typeof alertLog.$inferSelect;
 
@@ -35,9 +20,9 @@ export interface ClaimedAlert {
   /** Null if the device has been deleted. */
   device: {
     platform: Platform;
+    /** Null if the device has none or it is disabled. */
     pushToken: string | null;
     pushEnvironment: PushEnvironment;
-    isPushTokenDisabled: boolean;
   } | null;
 }
 
@@ -46,12 +31,27 @@ export type AttemptResult = Pick<
   'deviceId' | 'dedupeKey' | 'attemptCount' | 'wasPushed' | 'sentAt' | 'nextAttemptAt'
 >;
 
-function toLoggedAlert(row: Pick<AlertRow, keyof typeof alertColumns>): LoggedAlert {
+interface StoredAlert extends Omit<LoggedAlert, 'category' | 'createdAt' | 'expiresAt'> {
+  createdAt: Date | string;
+  expiresAt: Date | string;
+}
+
+type ClaimedRow = Omit<ClaimedAlert, 'alert'> & { alert: StoredAlert };
+
+function toLoggedAlert(row: StoredAlert): LoggedAlert {
   return {
-    ...row,
+    id: row.id,
+    kind: row.kind,
     category: CATEGORY_BY_KIND[row.kind],
-    createdAt: row.createdAt.toISOString(),
-    expiresAt: row.expiresAt.toISOString(),
+    dedupeKey: row.dedupeKey,
+    title: row.title,
+    body: row.body,
+    playerIds: row.playerIds,
+    link: row.link,
+    isSilent: row.isSilent,
+    wasPushed: row.wasPushed,
+    createdAt: new Date(row.createdAt).toISOString(),
+    expiresAt: new Date(row.expiresAt).toISOString(),
   };
 }
 
@@ -86,7 +86,7 @@ export async function listDeviceAlerts(
   limit: number,
 ): Promise<LoggedAlert[]> {
   const rows = await database
-    .select(alertColumns)
+    .select()
     .from(alertLog)
     .where(eq(alertLog.deviceId, deviceId))
     .orderBy(desc(alertLog.sequenceNumber))
@@ -99,37 +99,27 @@ export async function claimDueAlerts(
   database: Database,
   { now, leaseEndsAt, limit }: { now: Date; leaseEndsAt: Date; limit: number },
 ): Promise<ClaimedAlert[]> {
-  const dueRows = database
-    .select({ ctid: sql`ctid` })
-    .from(alertLog)
-    .where(lte(alertLog.nextAttemptAt, now))
-    .orderBy(alertLog.priority, alertLog.nextAttemptAt)
-    .limit(limit)
-    .for('no key update', { skipLocked: true });
-  // Named after its table, so that the table's column objects select from it.
-  const claimedRows = database.$with('alert_log').as(
-    database
-      .update(alertLog)
-      .set({ nextAttemptAt: leaseEndsAt, attemptCount: sql`${alertLog.attemptCount} + 1` })
-      .where(sql`ctid = any(array${dueRows})`)
-      .returning(),
-  );
-  const rows = await database
-    .with(claimedRows)
-    .select({
-      alert: alertColumns,
-      deviceId: alertLog.deviceId,
-      attemptCount: alertLog.attemptCount,
-      device: {
-        platform: devices.platform,
-        pushToken: devices.pushToken,
-        pushEnvironment: devices.pushEnvironment,
-        isPushTokenDisabled: devices.isPushTokenDisabled,
-      },
-    })
-    .from(alertLog)
-    .leftJoin(devices, eq(devices.id, alertLog.deviceId))
-    .orderBy(alertLog.priority, alertLog.sequenceNumber);
+  // Plain SQL and JSON columns: Drizzle's row mapping costs more than the rest of a delivery.
+  const { rows } = await database.execute<ClaimedRow>(sql`
+    with claimed as (
+      update alert_log
+      set next_attempt_at = ${leaseEndsAt}, attempt_count = attempt_count + 1
+      where ctid = any(array(
+        select ctid from alert_log
+        where next_attempt_at <= ${now}
+        order by priority, next_attempt_at
+        limit ${limit}
+        for no key update skip locked))
+      returning *)
+    select device_id as "deviceId", attempt_count as "attemptCount",
+      json_build_object('id', id, 'kind', kind, 'dedupeKey', dedupe_key, 'title', title,
+        'body', body, 'playerIds', player_ids, 'link', link, 'isSilent', is_silent,
+        'wasPushed', was_pushed, 'createdAt', created_at, 'expiresAt', expires_at) as alert,
+      (select json_build_object('platform', platform, 'pushEnvironment', push_environment,
+          'pushToken', case when not is_push_token_disabled then push_token end)
+        from devices where devices.id = device_id) as device
+    from claimed
+    order by priority, sequence_number`);
   return rows.map(row => ({ ...row, alert: toLoggedAlert(row.alert) }));
 }
 

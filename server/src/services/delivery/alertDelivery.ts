@@ -63,9 +63,8 @@ export function createAlertDelivery({ database, clock, pushSender, metrics }: De
     if (!device || Date.parse(payload.expiresAt) < now.getTime()) {
       return { claim, outcome: 'expired' };
     }
-    const usableToken = device.isPushTokenDisabled ? null : device.pushToken;
     const token = {
-      value: usableToken ?? formatSocketAddress(deviceId),
+      value: device.pushToken ?? formatSocketAddress(deviceId),
       deviceId,
       platform: device.platform,
       environment: device.pushEnvironment,

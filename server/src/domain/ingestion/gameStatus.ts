@@ -56,12 +56,6 @@ export function isOlderStatus(status: GameStatus, stored: GameStatus): boolean {
   );
 }
 
-/** Within a season the gameweek advances by one. Only the catalog can confirm a new season. */
-export function mayBeNewSeason(report: GameReport, stored: GameStatus): boolean {
-  const advance = (report.currentGameweek ?? 0) - (stored.currentGameweek ?? 0);
-  return advance < 0 || advance > 1;
-}
-
 export function detectWaiversProcessed(
   previous: GameStatus,
   { waiverPhase, nextGameweek }: GameStatus,

@@ -1,6 +1,5 @@
 import { chunk, isEqual, range } from 'es-toolkit';
 import { detectAvailabilityChanges, lacksRecentNews } from '../../domain/ingestion/availability.js';
-import { mayBeNewSeason } from '../../domain/ingestion/gameStatus.js';
 import { toGameweekStats } from '../../domain/ingestion/liveData.js';
 import {
   applyPoll,
@@ -9,6 +8,7 @@ import {
   type PollBaseline,
 } from '../../domain/ingestion/poll.js';
 import type { RequestPriority } from '../../domain/ingestion/requestAllowance.js';
+import { mayBeNewSeason } from '../../domain/ingestion/rollover.js';
 import type { Catalog, StoredSeason } from '../../domain/ingestion/storedSeason.js';
 import type { GameweekStats } from '../../domain/season.js';
 import { tolerateFailure, type IngestionContext } from './ingestionContext.js';
@@ -92,7 +92,7 @@ export function createSeasonIngestion({
 
   async function pollStoredSeason(stored: StoredSeason) {
     const report = await tolerateFailure(feed.fetchGameReport('live'), logger);
-    if (report !== 'failed' && mayBeNewSeason(report, stored.snapshot.status)) {
+    if (mayBeNewSeason(report, stored, clock.now())) {
       await storeCatalog(await feed.fetchCatalog('live'), stored);
     }
     const gameweek = findDueGameweek(

@@ -7,15 +7,15 @@ interface PositionedPick {
   player: { position: Position };
 }
 
-export interface Selection<Pick> {
-  eleven: readonly Pick[];
+export interface Selection<Member> {
+  eleven: readonly Member[];
   /** The substitutes who have not been used, in bench order. */
-  bench: readonly Pick[];
+  bench: readonly Member[];
 }
 
-export interface Replacement<Pick> {
-  outPick: Pick;
-  inPick: Pick;
+export interface Replacement<Member> {
+  outPick: Member;
+  inPick: Member;
 }
 
 export function compareByPosition(first: PositionedPick, second: PositionedPick): number {
@@ -23,7 +23,7 @@ export function compareByPosition(first: PositionedPick, second: PositionedPick)
 }
 
 /** `picks` must be in slot order. */
-export function splitPicks<Pick>(picks: readonly Pick[]): Selection<Pick> {
+export function splitPicks<Member>(picks: readonly Member[]): Selection<Member> {
   return { eleven: picks.slice(0, STARTER_COUNT), bench: picks.slice(STARTER_COUNT) };
 }
 
@@ -43,11 +43,11 @@ function isLegalReplacement(
 }
 
 /** The first bench player who satisfies `isEligible` and leaves a legal formation. */
-export function findSubstitute<Pick extends PositionedPick>(
-  { eleven, bench }: Selection<Pick>,
-  outPick: Pick,
-  isEligible: (pick: Pick) => boolean,
-): Pick | undefined {
+export function findSubstitute<Member extends PositionedPick>(
+  { eleven, bench }: Selection<Member>,
+  outPick: Member,
+  isEligible: (pick: Member) => boolean,
+): Member | undefined {
   return bench.find(
     pick =>
       isEligible(pick) && isLegalReplacement(eleven, outPick.player.position, pick.player.position),
@@ -58,13 +58,13 @@ export function findSubstitute<Pick extends PositionedPick>(
  * Replaces absent starters in the game's order, goalkeeper first and forwards last. An absent
  * starter without a substitute stays in the eleven and counts towards the formation.
  */
-export function replaceAbsentStarters<Pick extends PositionedPick>(
-  selection: Selection<Pick>,
-  isAbsent: (pick: Pick) => boolean,
-  isEligible: (pick: Pick) => boolean,
-): Selection<Pick> & { replacements: Replacement<Pick>[] } {
+export function replaceAbsentStarters<Member extends PositionedPick>(
+  selection: Selection<Member>,
+  isAbsent: (pick: Member) => boolean,
+  isEligible: (pick: Member) => boolean,
+): Selection<Member> & { replacements: Replacement<Member>[] } {
   let { eleven, bench } = selection;
-  const replacements: Replacement<Pick>[] = [];
+  const replacements: Replacement<Member>[] = [];
   for (const outPick of selection.eleven.filter(isAbsent).sort(compareByPosition)) {
     const inPick = findSubstitute({ eleven, bench }, outPick, isEligible);
     if (inPick) {

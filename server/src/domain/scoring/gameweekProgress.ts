@@ -43,12 +43,12 @@ function createEmptyStats(player: Player): PlayerGameweek {
   };
 }
 
-function isPlayerFixture(fixture: Fixture, stats: PlayerGameweek): boolean {
-  return (
-    fixture.homeClubId === stats.clubId ||
-    fixture.awayClubId === stats.clubId ||
-    findPerformance(stats, fixture.id) !== undefined
-  );
+/** After a transfer, `stats` can name a fixture of another club than `stats.clubId`. */
+function listPlayerFixtures(fixtures: readonly Fixture[], stats: PlayerGameweek): Fixture[] {
+  const isClubFixture = ({ homeClubId, awayClubId }: Fixture) =>
+    homeClubId === stats.clubId || awayClubId === stats.clubId;
+  const namedFixtures = fixtures.filter(fixture => findPerformance(stats, fixture.id));
+  return namedFixtures.every(isClubFixture) ? fixtures.filter(isClubFixture) : namedFixtures;
 }
 
 function getPlayStatus(fixtures: readonly Fixture[], stats: PlayerGameweek): PlayStatus {
@@ -71,7 +71,7 @@ export function createGameweekProgress(
       throw new ApplicationError('feedUnavailable', `Player ${playerId} has not been read yet`);
     }
     const stats = gameweekStats.playerStats.get(playerId) ?? createEmptyStats(player);
-    const fixtures = gameweekStats.fixtures.filter(fixture => isPlayerFixture(fixture, stats));
+    const fixtures = listPlayerFixtures(gameweekStats.fixtures, stats);
     const playStatus = getPlayStatus(fixtures, stats);
     return { player, stats, playStatus, minutes: stats.minutes, points: stats.points, fixtures };
   }

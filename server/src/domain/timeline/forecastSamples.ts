@@ -22,14 +22,16 @@ export interface ForecastSample {
   projectedScore: number;
 }
 
+/** Reuses `knownFrames`, from a shorter `history`, with the player projections that they hold. */
 export function createForecastFrames(
   history: GameweekHistory,
   forecast: Forecast,
+  knownFrames: readonly ForecastFrame[],
 ): ForecastFrame[] {
-  return sampleFrames(history).map(frame => ({
-    ...frame,
-    liveForecast: createLiveForecast(forecast, frame.progress),
-  }));
+  return sampleFrames(history).map(frame => {
+    const knownFrame = knownFrames.find(known => known.observationIndex === frame.observationIndex);
+    return knownFrame ?? { ...frame, liveForecast: createLiveForecast(forecast, frame.progress) };
+  });
 }
 
 export function toForecastSample(seenAt: IsoInstant, forecast: MatchupForecast): ForecastSample {

@@ -9,7 +9,7 @@ import type {
   SeasonSnapshot,
 } from '../season.js';
 
-const MAX_SAMPLED_FRAMES = 64;
+const MAX_SAMPLED_FRAMES = 48;
 
 export interface GameweekHistory {
   gameweek: number;
@@ -20,6 +20,7 @@ export interface GameweekHistory {
 
 /** The gameweek as it stood after one observation. */
 export interface GameweekFrame {
+  observationIndex: number;
   observedAt: IsoInstant;
   progress: GameweekProgress;
 }
@@ -36,8 +37,8 @@ function replayObservations(
   const frames: GameweekFrame[] = [];
   const playerStats = new Map<number, PlayerGameweek>();
   let fixtures: readonly Fixture[] = [];
-  for (const observation of observations) {
-    const isKept = frames.length === 0 || isFrameKept(observation, { fixtures, playerStats });
+  for (const [observationIndex, observation] of observations.entries()) {
+    const isKept = observationIndex === 0 || isFrameKept(observation, { fixtures, playerStats });
     fixtures = observation.fixtures;
     for (const stats of observation.changedPlayerStats) {
       playerStats.set(stats.playerId, stats);
@@ -45,7 +46,7 @@ function replayObservations(
     if (isKept) {
       const stats = { gameweek, isSettled: false, fixtures, playerStats: new Map(playerStats) };
       const progress = createGameweekProgress(players, stats);
-      frames.push({ observedAt: observation.observedAt, progress });
+      frames.push({ observationIndex, observedAt: observation.observedAt, progress });
     }
   }
   return frames;
@@ -66,7 +67,10 @@ const canChangeScore: FrameFilter = ({ fixtures, changedPlayerStats }, before) =
     stats => serializePoints(stats) !== serializePoints(before.playerStats.get(stats.playerId)),
   );
 
-/** The first frame and each one in which a score of `lineups` can have changed. They hold only those players. */
+/**
+ * The first frame, and each one in which a score of `lineups` can have changed.
+ * The frames hold only the players of those lineups.
+ */
 export function listScoringFrames(
   history: GameweekHistory,
   { lineups }: LeagueGameweek,
@@ -80,7 +84,7 @@ export function listScoringFrames(
   return replayObservations({ ...history, observations }, canChangeScore);
 }
 
-/** Evenly spaced frames. The stride is a power of two, so a frame never moves as the history grows. */
+/** Evenly spaced frames. The stride is a power of two, so none moves as the history grows. */
 export function sampleFrames(history: GameweekHistory): GameweekFrame[] {
   const { observations } = history;
   const stride = 2 ** Math.max(0, Math.ceil(Math.log2(observations.length / MAX_SAMPLED_FRAMES)));

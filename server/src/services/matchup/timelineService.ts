@@ -1,4 +1,4 @@
-import { LRUCache } from 'lru-cache';
+import type { Forecast } from '../../domain/forecast/forecast.js';
 import type { TeamMatchup } from '../../domain/matchup/leagueScores.js';
 import type { SeasonSnapshot } from '../../domain/season.js';
 import {
@@ -14,7 +14,10 @@ import { getGameweekForecast } from '../forecast/forecastCache.js';
 import type { SeasonReader } from '../game/gameReader.js';
 import type { MatchupReport, MatchupRequest, MatchupService } from './matchupService.js';
 
-const MAX_CACHED_HISTORIES = 8;
+interface CachedFrames {
+  observationCount: number;
+  frames: ForecastFrame[];
+}
 
 interface Timeline {
   /** Oldest first, as are `forecastSamples`. */
@@ -37,14 +40,18 @@ export function createTimelineService({
 }: TimelineServiceDependencies) {
   // A TeamMatchup belongs to one data version, and lives as long as its league view is cached.
   const timelineByMatchup = new WeakMap<TeamMatchup, Timeline>();
-  const framesByHistory = new LRUCache<string, ForecastFrame[]>({ max: MAX_CACHED_HISTORIES });
+  // A Forecast covers one gameweek, so its frames serve every league.
+  const framesByForecast = new WeakMap<Forecast, CachedFrames>();
 
   function getForecastFrames(season: SeasonSnapshot, history: GameweekHistory): ForecastFrame[] {
-    const key = `${season.season}:${history.gameweek}:${history.observations.length}`;
-    const frames =
-      framesByHistory.get(key) ??
-      createForecastFrames(history, getGameweekForecast(season, history.gameweek));
-    framesByHistory.set(key, frames);
+    const forecast = getGameweekForecast(season, history.gameweek);
+    const observationCount = history.observations.length;
+    const cached = framesByForecast.get(forecast);
+    if (cached?.observationCount === observationCount) {
+      return cached.frames;
+    }
+    const frames = createForecastFrames(history, forecast, cached?.frames ?? []);
+    framesByForecast.set(forecast, { observationCount, frames });
     return frames;
   }
 

@@ -104,6 +104,16 @@ describe('other kinds of league', () => {
     });
   });
 
+  it('gives a win chance against the league average', async () => {
+    const { standings } = await fetchMatchup(server, ENTRY_IDS.oddSized);
+    const realTeams = standings.filter(row => row.entryId !== AVERAGE_ENTRY_ID);
+
+    const matchups = await Promise.all(realTeams.map(row => fetchMatchup(server, row.entryId)));
+
+    const matchup = matchups.find(({ opponent }) => opponent?.isAverage);
+    expect(matchup?.winChance?.win).toBeGreaterThan(0);
+  });
+
   it('has no players or table before the draft', async () => {
     const matchup = await fetchMatchup(server, ENTRY_IDS.notDrafted);
 

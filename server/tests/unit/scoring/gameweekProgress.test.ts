@@ -11,6 +11,7 @@ import {
 import {
   buildFixture,
   buildGameweekStats,
+  buildPerformance,
   buildPlayer,
   buildPlayerGameweek,
   buildSeasonSnapshot,
@@ -58,7 +59,13 @@ describe('getGameweekProgress', () => {
   it("keeps the former club's fixture for a player who was transferred later", () => {
     const formerFixture = buildFixture({ id: 1, homeClubId: 1 });
     const fixtures = [formerFixture, buildFixture({ id: 2, homeClubId: 3, awayClubId: 4 })];
-    const playerStats = [buildPlayerGameweek({ playerId: 1, clubId: 1 })];
+    const playerStats = [
+      buildPlayerGameweek({
+        playerId: 1,
+        clubId: 3,
+        fixtures: [buildPerformance({ fixtureId: 1 })],
+      }),
+    ];
     const season = buildSeasonSnapshot({
       players: [buildPlayer({ id: 1, clubId: 3 })],
       gameweekStats: [buildGameweekStats({ fixtures, playerStats })],

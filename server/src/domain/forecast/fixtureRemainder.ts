@@ -1,5 +1,13 @@
-import type { Fixture, FixturePerformance, PlayerGameweek } from '../season.js';
+import { findPerformance } from '../scoring/gameweekProgress.js';
+import type {
+  Fixture,
+  FixturePerformance,
+  PlayerGameweek,
+  Position,
+  ScoringRules,
+} from '../season.js';
 import type { DistributionCase } from './distribution.js';
+import type { EventRates } from './eventRates.js';
 import type { FixtureForecast, Forecast } from './forecast.js';
 import { getStatValue, isStart } from './matchHistory.js';
 import {
@@ -13,7 +21,10 @@ import { type MatchProgress, NO_PROGRESS, projectDistribution } from './pointSou
 import type { SquadRole } from './squadRole.js';
 
 /** The minutes of players on the pitch can trail the fixture's clock by this much. */
-const CLOCK_TOLERANCE_MINUTES = 2;
+const CLOCK_TOLERANCE_MINUTES = 3;
+
+/** They do not change before kickoff, so every poll and timeline frame shares them. */
+const preMatchCases = new WeakMap<FixtureForecast, DistributionCase[]>();
 
 interface MatchSituation {
   progress: MatchProgress;
@@ -36,16 +47,13 @@ function listInPlayScenarios(
     : [{ probability: 1, minutes: getMinutesLeft(clockMinute) }];
 }
 
-function readSituation(
+function readLiveSituation(
   { role, availability }: FixtureForecast,
   fixture: Fixture,
   stats: PlayerGameweek | undefined,
 ): MatchSituation {
-  if (fixture.state === 'scheduled') {
-    return { progress: NO_PROGRESS, scenarios: listPreMatchScenarios(role, availability) };
-  }
   const clockMinute = fixture.minute ?? 0;
-  const performance = stats?.fixtures.find(({ fixtureId }) => fixtureId === fixture.id);
+  const performance = stats && findPerformance(stats, fixture.id);
   if (!stats || !performance || performance.minutes === 0) {
     return {
       progress: NO_PROGRESS,
@@ -66,6 +74,20 @@ function readSituation(
   };
 }
 
+function projectCases(
+  rules: ScoringRules,
+  position: Position,
+  rates: EventRates,
+  { progress, scenarios }: MatchSituation,
+): DistributionCase[] {
+  return scenarios
+    .filter(({ probability }) => probability > 0)
+    .map(({ probability, minutes }) => ({
+      probability,
+      distribution: projectDistribution({ rules, position, rates, progress }, minutes),
+    }));
+}
+
 /**
  * The points that a player can still gain or lose in an unfinished fixture, with one case for each
  * way of playing in it. Empty if he cannot play in it.
@@ -81,17 +103,21 @@ export function projectRestOfFixture(
   if (!playerForecast || !preMatch) {
     return [];
   }
-  const { progress, scenarios } = readSituation(preMatch, fixture, stats);
-  const context = {
-    rules,
-    position: playerForecast.player.position,
-    rates: preMatch.rates,
-    progress,
-  };
-  return scenarios
-    .filter(({ probability }) => probability > 0)
-    .map(({ probability, minutes }) => ({
-      probability,
-      distribution: projectDistribution(context, minutes),
-    }));
+  const { position } = playerForecast.player;
+  if (fixture.state === 'live') {
+    return projectCases(
+      rules,
+      position,
+      preMatch.rates,
+      readLiveSituation(preMatch, fixture, stats),
+    );
+  }
+  const cases =
+    preMatchCases.get(preMatch) ??
+    projectCases(rules, position, preMatch.rates, {
+      progress: NO_PROGRESS,
+      scenarios: listPreMatchScenarios(preMatch.role, preMatch.availability),
+    });
+  preMatchCases.set(preMatch, cases);
+  return cases;
 }

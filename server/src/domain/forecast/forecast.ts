@@ -1,7 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { Club, ScoringRules } from '../season.js';
 import { estimateAvailability } from './availability.js';
-import { adjustForCompetition } from './clubSelection.js';
 import {
   estimatePlayerRates,
   type EventRates,
@@ -11,6 +10,7 @@ import {
 import type { ForecastInput, PlayerProfile, ScheduledFixture } from './forecastInput.js';
 import { fitGoalsModel, type GoalsModel, predictGoals } from './goalsModel.js';
 import { buildMatchHistories, type MatchRecord } from './matchHistory.js';
+import { adjustForCompetition } from './squadCompetition.js';
 import { estimateSquadRole, type SquadRole } from './squadRole.js';
 
 /** One player in one fixture, before kickoff. */
@@ -60,8 +60,8 @@ function addFixtureForecasts(
   gameweeksAhead: number,
 ): void {
   const candidates = squad.map(member => ({
-    ...member,
     availability: estimateAvailability(member.player, fixture.kickoffAt, gameweeksAhead),
+    ...member,
   }));
   for (const { player, fixtures, availability, role, rates } of adjustForCompetition(candidates)) {
     const clubGoals = predictGoals(goalsModel, fixture, player.clubId);

@@ -1,10 +1,9 @@
-import { pick } from 'es-toolkit';
+import { groupBy, partition, pick } from 'es-toolkit';
 import type {
   Club,
   Fixture,
   GameweekStats,
   Player,
-  PlayerGameweek,
   ScoringRules,
   SeasonSnapshot,
 } from '../season.js';
@@ -32,15 +31,17 @@ const SCHEDULE_FIELDS = [
   'awayDifficulty',
 ] as const;
 
-export type PlayerProfile = Pick<Player, (typeof PLAYER_FIELDS)[number]>;
+export interface PlayerProfile extends Pick<Player, (typeof PLAYER_FIELDS)[number]> {
+  /** Teammates in the same position with a better draft rank; null without a draft rank. */
+  depthIndex: number | null;
+}
+
 export type ScheduledFixture = Pick<Fixture, (typeof SCHEDULE_FIELDS)[number]>;
 
 /** The finished part of a gameweek. */
-export interface GameweekResults {
+export interface GameweekResults extends Pick<GameweekStats, 'fixtures' | 'playerStats'> {
   /** Gameweeks between this one and the first forecast gameweek: 0 for the latest. */
   age: number;
-  fixtures: Fixture[];
-  playerStats: PlayerGameweek[];
 }
 
 /** Everything that a forecast depends on. A fixture in play changes none of it. */
@@ -54,16 +55,36 @@ export interface ForecastInput {
   results: GameweekResults[];
 }
 
-function selectResults(stats: GameweekStats, firstGameweek: number): GameweekResults {
-  const fixtures = stats.fixtures.filter(fixture => fixture.state === 'finished');
-  const finishedIds = new Set(fixtures.map(fixture => fixture.id));
-  return {
-    age: firstGameweek - stats.gameweek - 1,
-    fixtures,
-    playerStats: [...stats.playerStats.values()].filter(playerGameweek =>
-      playerGameweek.fixtures.every(({ fixtureId }) => finishedIds.has(fixtureId)),
-    ),
-  };
+function getDepthIndex({ draftRank }: Player, rivals: Player[]): number | null {
+  if (draftRank === null) {
+    return null;
+  }
+  return rivals.filter(
+    rival => rival.status !== 'unavailable' && (rival.draftRank ?? Infinity) < draftRank,
+  ).length;
+}
+
+function selectProfiles(players: Player[]): PlayerProfile[] {
+  const groups = groupBy(players, player => `${player.clubId}:${player.position}`);
+  return Object.values(groups).flatMap(rivals =>
+    rivals.map(player => ({
+      depthIndex: getDepthIndex(player, rivals),
+      ...pick(player, PLAYER_FIELDS),
+    })),
+  );
+}
+
+function selectResults({ fixtures, playerStats }: GameweekStats, age: number): GameweekResults {
+  const [finished, unfinished] = partition(fixtures, fixture => fixture.state === 'finished');
+  if (unfinished.length === 0) {
+    // Keeping the snapshot's own objects lets two inputs be compared by identity.
+    return { age, fixtures, playerStats };
+  }
+  const unfinishedIds = new Set(unfinished.map(fixture => fixture.id));
+  const finishedStats = [...playerStats].filter(
+    ([, stats]) => !stats.fixtures.some(({ fixtureId }) => unfinishedIds.has(fixtureId)),
+  );
+  return { age, fixtures: finished, playerStats: new Map(finishedStats) };
 }
 
 /** Selects what is known before the first of `gameweeks`, which are consecutive. */
@@ -76,11 +97,11 @@ export function selectForecastInput(
     gameweeks,
     rules: snapshot.rules,
     clubs: snapshot.clubs,
-    players: [...snapshot.players.values()].map(player => pick(player, PLAYER_FIELDS)),
+    players: selectProfiles([...snapshot.players.values()]),
     schedule: snapshot.fixtures.map(fixture => pick(fixture, SCHEDULE_FIELDS)),
     results: [...snapshot.gameweekStats.values()]
       .filter(stats => stats.gameweek < firstGameweek)
-      .map(stats => selectResults(stats, firstGameweek))
+      .map(stats => selectResults(stats, firstGameweek - stats.gameweek - 1))
       .sort((left, right) => left.age - right.age),
   };
 }

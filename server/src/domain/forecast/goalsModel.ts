@@ -91,7 +91,7 @@ function buildPriorModel({ clubs, schedule }: ForecastInput): GoalsModel {
 
 function listObservations({ age, fixtures, playerStats }: GameweekResults): AttackObservation[] {
   const { expectedGoalsWeight, decayPerGameweek } = GOALS_PARAMETERS;
-  const statsByClubId = groupBy(playerStats, stats => stats.clubId);
+  const statsByClubId = groupBy([...playerStats.values()], stats => stats.clubId);
 
   function observeAttack(fixture: Pairing, clubId: number, goals: number): AttackObservation {
     // Expected goals come per gameweek, so the two fixtures of a double share them equally.

@@ -1,11 +1,22 @@
 import { partition, sumBy } from 'es-toolkit';
-import { compareByPosition, findSubstitute, splitPicks } from '../scoring/formation.js';
+import {
+  compareByPosition,
+  findSubstitute,
+  type Selection,
+  splitPicks,
+} from '../scoring/formation.js';
 import type { ScoredLineup, ScoredPick } from '../scoring/scoredLineup.js';
 import { isLineupComplete } from '../scoring/scoreLineup.js';
 import type { LiveForecast, PlayerProjection } from './liveForecast.js';
 
 const NEGLIGIBLE_VARIANCE = 1e-6;
 const LIKELY_PROBABILITY = 0.5;
+
+interface SquadMember extends Pick<ScoredPick, 'player'> {
+  projection: PlayerProjection;
+  /** The probability that he plays and has not replaced an earlier starter. */
+  unusedProbability: number;
+}
 
 /** A player whose points count in a slot with `probability`. */
 interface SlotCandidate {
@@ -46,35 +57,39 @@ function projectSlot(candidates: SlotCandidate[]): SlotProjection {
   };
 }
 
+function listLegalSubstitutes(
+  selection: Selection<SquadMember>,
+  starter: SquadMember,
+): SquadMember[] {
+  return selection.bench.filter(member =>
+    findSubstitute(selection, starter, other => other === member),
+  );
+}
+
 /**
  * The auto-sub rule with probabilities: each starter's chance of absence passes along the legal
  * substitutes, and uses up that much of each one's chance of playing.
  */
 function projectSlots(live: LiveForecast, picks: readonly ScoredPick[]): SlotProjection[] {
-  const squad = picks.map(({ player }) => {
+  const squad = picks.map(({ player }): SquadMember => {
     const projection = live.projectPlayer(player.id);
     return { player, projection, unusedProbability: projection.playProbability };
   });
-  const { eleven: starters, bench } = splitPicks(squad);
-  let eleven = starters;
+  const selection = splitPicks(squad);
 
-  return starters.toSorted(compareByPosition).map(starter => {
-    const candidates = [
-      { probability: starter.projection.playProbability, projection: starter.projection },
-    ];
-    let vacancyProbability = 1 - starter.projection.playProbability;
-    const substitutes = bench.filter(
-      pick =>
-        vacancyProbability > 0 &&
-        findSubstitute({ eleven, bench }, starter, other => other === pick),
-    );
+  return selection.eleven.toSorted(compareByPosition).map(starter => {
+    const { playProbability } = starter.projection;
+    const candidates = [{ probability: playProbability, projection: starter.projection }];
+    const substitutes = playProbability < 1 ? listLegalSubstitutes(selection, starter) : [];
+    let vacancyProbability = 1 - playProbability;
     for (const substitute of substitutes) {
       const probability = vacancyProbability * substitute.unusedProbability;
       candidates.push({ probability, projection: substitute.projection });
       vacancyProbability -= probability;
       substitute.unusedProbability -= probability;
       if (probability > LIKELY_PROBABILITY) {
-        eleven = eleven.map(pick => (pick === starter ? substitute : pick));
+        // A likely sub changes the formation that later subs must keep legal.
+        selection.eleven = selection.eleven.map(pick => (pick === starter ? substitute : pick));
       }
     }
     return projectSlot(candidates);

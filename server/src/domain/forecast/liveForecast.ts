@@ -4,7 +4,7 @@ import type { GameweekStats } from '../season.js';
 import {
   addDistributions,
   buildConstantDistribution,
-  computeMoment,
+  computeMean,
   type Distribution,
   mixDistributions,
 } from './distribution.js';
@@ -26,34 +26,42 @@ export interface LiveForecast {
   projectPlayer: (playerId: number) => PlayerProjection;
 }
 
+/** Extends `played`, the case that the player has minutes, by the `cases` of one more fixture. */
+function addFixture(played: DistributionCase, cases: DistributionCase[]): DistributionCase {
+  const withEarlierMinutes = {
+    probability: played.probability,
+    distribution: addDistributions(mixDistributions(cases), played.distribution),
+  };
+  const withFirstMinutes = scaleProbabilities(cases, 1 - played.probability);
+  const playedCases = [withEarlierMinutes, ...withFirstMinutes];
+  const probability = sumBy(playedCases, playedCase => playedCase.probability);
+  return {
+    probability,
+    distribution: mixDistributions(scaleProbabilities(playedCases, 1 / probability)),
+  };
+}
+
 function projectPlayer(
   forecast: Forecast,
   gameweek: GameweekStats,
   playerId: number,
 ): PlayerProjection {
   const stats = gameweek.playerStats.get(playerId);
-  const remainders = gameweek.fixtures
+  const playedSoFar = {
+    probability: stats && stats.minutes > 0 ? 1 : 0,
+    distribution: buildConstantDistribution(stats?.points ?? 0),
+  };
+  const { probability: playProbability, distribution } = gameweek.fixtures
     .filter(fixture => fixture.state !== 'finished')
     .map(fixture => projectRestOfFixture(forecast, playerId, fixture, stats))
-    .filter(cases => cases.length > 0);
-
-  let playProbability = stats && stats.minutes > 0 ? 1 : 0;
-  let distribution = buildConstantDistribution(stats?.points ?? 0);
-  for (const cases of remainders) {
-    const afterEarlierMinutes = {
-      probability: playProbability,
-      distribution: addDistributions(distribution, mixDistributions(cases)),
-    };
-    const playedCases = [afterEarlierMinutes, ...scaleProbabilities(cases, 1 - playProbability)];
-    playProbability = sumBy(playedCases, ({ probability }) => probability);
-    distribution = mixDistributions(scaleProbabilities(playedCases, 1 / playProbability));
-  }
+    .filter(cases => cases.length > 0)
+    .reduce(addFixture, playedSoFar);
   return {
     playProbability,
     distribution,
-    mean: computeMoment(distribution, 1),
-    meanSquare: computeMoment(distribution, 2),
-    meanCube: computeMoment(distribution, 3),
+    mean: computeMean(distribution, points => points),
+    meanSquare: computeMean(distribution, points => points * points),
+    meanCube: computeMean(distribution, points => points * points * points),
   };
 }
 

@@ -20,6 +20,21 @@ export interface MatchRecord {
   clubGoals: ExpectedGoals;
 }
 
+/** Most records are of unused players; sharing one object keeps the fit fast. */
+const MISSED_MATCH: MatchRecord = {
+  minutes: 0,
+  isStart: false,
+  points: 0,
+  goals: 0,
+  assists: 0,
+  expectedGoals: 0,
+  expectedAssists: 0,
+  saves: 0,
+  defensiveActions: 0,
+  yellowCards: 0,
+  clubGoals: { scored: 0, conceded: 0 },
+};
+
 export function getStatValue(performance: FixturePerformance, stat: StatName): number {
   return performance.statLines.find(line => line.stat === stat)?.value ?? 0;
 }
@@ -37,7 +52,10 @@ function buildMatchRecord(
   fixture: Fixture,
   goalsModel: GoalsModel,
 ): MatchRecord {
-  const gameweekShare = performance.minutes / Math.max(stats.minutes, 1);
+  if (performance.minutes === 0) {
+    return MISSED_MATCH;
+  }
+  const gameweekShare = performance.minutes / stats.minutes;
   return {
     minutes: performance.minutes,
     isStart: isStart(stats, performance),
@@ -61,7 +79,7 @@ export function buildMatchHistories(
   const histories = new Map<number, MatchRecord[]>();
   for (const { fixtures, playerStats } of results) {
     const fixtureById = new Map(fixtures.map(fixture => [fixture.id, fixture]));
-    for (const stats of playerStats) {
+    for (const stats of playerStats.values()) {
       const history = histories.get(stats.playerId) ?? [];
       for (const performance of stats.fixtures.toReversed()) {
         const fixture = fixtureById.get(performance.fixtureId);

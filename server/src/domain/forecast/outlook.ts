@@ -40,18 +40,12 @@ function projectOutlook(
     return projectPoints(context, listPreMatchScenarios(role, availability));
   }
 
-  return {
-    ...playerForecast,
-    projectedPoints: sumBy(fixtures, projectMatch),
-    pointsWhenFit: projectMatch({
-      availability: 1,
-      role: estimateRoleWhenFit(player, history, rules),
-      rates: predictEventRates(
-        playerForecast.rates,
-        predictTypicalGoals(goalsModel, player.clubId),
-      ),
-    }),
-  };
+  const pointsWhenFit = projectMatch({
+    availability: 1,
+    role: estimateRoleWhenFit(player, history, rules),
+    rates: predictEventRates(playerForecast.rates, predictTypicalGoals(goalsModel, player.clubId)),
+  });
+  return { projectedPoints: sumBy(fixtures, projectMatch), pointsWhenFit, ...playerForecast };
 }
 
 /** By player id, best first. Computed once per forecast and shared by all leagues. */

@@ -35,7 +35,7 @@ export const START_COEFFICIENTS = {
   recentAppearances: 0.64,
   minutesBeforeAbsence: 2.2,
   logMissedMatches: -0.21,
-  pointsPerAppearance: 0.375,
+  pointsPerMatch: 0.375,
   neverUsed: -1.35,
   goalkeeper: 0,
 };
@@ -50,28 +50,27 @@ export const SUBSTITUTE_COEFFICIENTS: typeof START_COEFFICIENTS = {
   recentAppearances: 1.96,
   minutesBeforeAbsence: 1.64,
   logMissedMatches: -0.34,
-  pointsPerAppearance: 0.23,
+  pointsPerMatch: 0.23,
   neverUsed: -1.34,
   goalkeeper: -2.98,
 };
 
 export const MINUTES_PARAMETERS = {
-  recentDecayPerMatch: 0.26,
-  seasonDecayPerMatch: 0.91,
+  recentDecay: 0.26,
+  seasonDecay: 0.91,
   priorWeight: 0.25,
   pointsPrior: { mean: 2, weight: 2 },
-  /** Prior share of minutes for a player without a draft rank. */
+  /** Prior shares of minutes: by `depthIndex`, or for a player without a draft rank. */
+  firstChoiceShare: 0.53,
+  decayPerDepthIndex: { GK: 0.23, DEF: 0.87, MID: 0.91, FWD: 0.33 },
   unrankedShare: 0.35,
-  /** The draft rank whose prior share of minutes is one half. */
-  medianDraftRank: 230,
-  draftRankExponent: 2,
   /** Starters per club, before its own formation is known. */
   priorStarterCount: { GK: 1, DEF: 4.1, MID: 4.7, FWD: 1.2 },
   formationDecayPerMatch: 0.8,
   formationPriorWeight: 0.65,
   shortagePriorWeight: 0.64,
-  /** How far a club's start odds move to fill its formation: 0 is not at all. */
-  shortageExponent: 2.7,
+  /** Start odds scale with (usual starters / predicted starters) ^ exponent. */
+  shortageExponent: { GK: 4.1, DEF: 3.2, MID: 2.2, FWD: 2.2 },
   exitPriorWeight: 3,
   earlyExitRate: { GK: 0.01, DEF: 0.05, MID: 0.09, FWD: 0.08 },
   lateExitRate: { GK: 0.005, DEF: 0.16, MID: 0.39, FWD: 0.47 },
@@ -92,18 +91,19 @@ export const RATE_PARAMETERS = {
   /** The game also awards assists for rebounds and penalties won. */
   assistsPerExpectedAssist: 1.4,
   /** Prior shares scale with (neutralDraftRank / (draft rank + offset)) ^ exponent. */
-  neutralDraftRank: 170,
+  neutralDraftRank: 120,
   draftRankOffset: 10,
-  draftRankExponent: 0.25,
+  draftRankExponent: 0.19,
   savesPerMatch: 3.1,
   /** Saves grow more slowly than the opponent's expected goals. */
   savesExponent: 0.75,
   savesPriorWeight: 15,
   defensiveActionsPerMatch: { GK: 0, DEF: 7.9, MID: 8.5, FWD: 4.2 },
-  defensiveActionsPriorWeight: 2,
+  defensiveActionsPriorWeight: 2.4,
   yellowCardsPerMatch: { GK: 0.08, DEF: 0.19, MID: 0.22, FWD: 0.18 },
   yellowCardsPriorWeight: 25,
   redCardsPerMatch: 0.007,
+  ownGoalShare: { GK: 0.007, DEF: 0.007, MID: 0.001, FWD: 0 },
   penaltySavesPerSave: 0.004,
 };
 
@@ -112,5 +112,5 @@ export const BONUS_PARAMETERS = {
   perAssist: { GK: 0.75, DEF: 0.75, MID: 0.5, FWD: 0.2 },
   perCleanSheet: { GK: 0.95, DEF: 0.55, MID: 0, FWD: 0 },
   /** How often, per 90 minutes left, a holder of provisional bonus is overtaken. */
-  turnoverPerMatch: 1.2,
+  turnoverPerMatch: 1.6,
 };

@@ -17,7 +17,8 @@ export interface MinutesScenario {
 }
 
 export function getMinutesLeft(clockMinute: number): number {
-  return Math.max(MATCH_MINUTES - clockMinute, STOPPAGE_MINUTES);
+  const elapsedShare = Math.min(clockMinute / MATCH_MINUTES, 1);
+  return MATCH_MINUTES - elapsedShare * (MATCH_MINUTES - STOPPAGE_MINUTES);
 }
 
 /** For a starter who is on the pitch at `clockMinute`. */
@@ -40,7 +41,9 @@ export function listBenchScenarios(
 ): MinutesScenario[] {
   const minutesLeft = getMinutesLeft(clockMinute);
   const benchProbability = scaleOdds(availability, 1 - role.startProbability);
-  const windowShareLeft = clamp(minutesLeft / SUBSTITUTION_WINDOW_MINUTES, 0, 1);
+  const windowShareLeft =
+    clamp(MATCH_MINUTES - clockMinute, 1, SUBSTITUTION_WINDOW_MINUTES) /
+    SUBSTITUTION_WINDOW_MINUTES;
   return [
     {
       probability: scaleOdds(benchProbability * role.substituteProbability, windowShareLeft),

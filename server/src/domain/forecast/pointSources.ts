@@ -119,6 +119,10 @@ function listPointSources(context: ScoringContext, minutes: number): PointSource
       getPoints: count => scoreGoalsConceded(context, minutes, count),
     },
     {
+      expectedCount: rates.goalsConceded * RATE_PARAMETERS.ownGoalShare[position] * matchShare,
+      getPoints: count => count * rules.ownGoalPoints,
+    },
+    {
       expectedCount: rates.saves * matchShare,
       getPoints: count => scoreSaves(context, count),
     },

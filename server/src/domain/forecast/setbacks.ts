@@ -1,10 +1,10 @@
+import { DAY_MS } from '../durations.js';
 import { findReturnTime } from './availability.js';
 import type { Forecast, PlayerForecast } from './forecast.js';
 import { countMissedMatches } from './matchHistory.js';
 import { formatPeriod, listRecentMatches } from './strengths.js';
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-const LONG_ABSENCE_MS = 6 * WEEK_MS;
+const LONG_ABSENCE_MS = 42 * DAY_MS;
 /** An absence without a return date counts as long once it has lasted this many matches. */
 const LONG_ABSENCE_MATCH_COUNT = 8;
 const MIN_REGULAR_START_SHARE = 0.7;
@@ -27,6 +27,13 @@ export function hasLongAbsence({ player, history, fixtures }: PlayerForecast): b
   return returnTime === null || nextKickoffAt === null
     ? countMissedMatches(history) >= LONG_ABSENCE_MATCH_COUNT
     : returnTime - Date.parse(nextKickoffAt) > LONG_ABSENCE_MS;
+}
+
+/** True for a blank gameweek, or a flag that should clear soon. */
+export function hasShortSetback(playerForecast: PlayerForecast, forecast: Forecast): boolean {
+  return playerForecast.player.status === 'available'
+    ? findBlankGameweek(playerForecast, forecast) !== undefined
+    : !hasLongAbsence(playerForecast);
 }
 
 function describeFlag(playerForecast: PlayerForecast): string | null {
@@ -56,7 +63,7 @@ function describeRotation(playerForecast: PlayerForecast): string | null {
     return null;
   }
   return startCount === 0
-    ? `did not start ${formatPeriod(matches)}`
+    ? `has no start in ${formatPeriod(matches)}`
     : `started only ${startCount} of ${formatPeriod(matches)}`;
 }
 

@@ -28,17 +28,17 @@ function getMinutesShare(match: MatchRecord): number {
   return match.minutes / MATCH_MINUTES;
 }
 
-function getMinutesPrior({ draftRank }: PlayerProfile): Prior {
-  const { unrankedShare, medianDraftRank, draftRankExponent, priorWeight } = MINUTES_PARAMETERS;
+function getMinutesPrior({ depthIndex, position }: PlayerProfile): Prior {
+  const { firstChoiceShare, decayPerDepthIndex, unrankedShare, priorWeight } = MINUTES_PARAMETERS;
   const mean =
-    draftRank === null
+    depthIndex === null
       ? unrankedShare
-      : 1 / (1 + (draftRank / medianDraftRank) ** draftRankExponent);
+      : firstChoiceShare * decayPerDepthIndex[position] ** depthIndex;
   return { mean, weight: priorWeight };
 }
 
 function extractFeatures(player: PlayerProfile, history: readonly MatchRecord[]): Features {
-  const { recentDecayPerMatch, seasonDecayPerMatch, pointsPrior } = MINUTES_PARAMETERS;
+  const { recentDecay, seasonDecay, pointsPrior } = MINUTES_PARAMETERS;
   const prior = getMinutesPrior(player);
   const [lastMatch] = history;
   const appearances = history.filter(isAppearance);
@@ -49,26 +49,16 @@ function extractFeatures(player: PlayerProfile, history: readonly MatchRecord[])
     intercept: 1,
     lastMinutes: lastMatch ? getMinutesShare(lastMatch) : prior.mean,
     lastStart: lastMatch ? Number(lastMatch.isStart) : prior.mean,
-    recentMinutes: averageWithDecay(history, recentDecayPerMatch, prior, getMinutesShare),
-    seasonMinutes: averageWithDecay(history, seasonDecayPerMatch, prior, getMinutesShare),
-    recentAppearances: averageWithDecay(history, recentDecayPerMatch, prior, match =>
+    recentMinutes: averageWithDecay(history, recentDecay, prior, getMinutesShare),
+    seasonMinutes: averageWithDecay(history, seasonDecay, prior, getMinutesShare),
+    recentAppearances: averageWithDecay(history, recentDecay, prior, match =>
       Number(isAppearance(match)),
     ),
     minutesBeforeAbsence: mayBeReturning
-      ? averageWithDecay(
-          history.slice(missedMatchCount),
-          seasonDecayPerMatch,
-          prior,
-          getMinutesShare,
-        )
+      ? averageWithDecay(history.slice(missedMatchCount), seasonDecay, prior, getMinutesShare)
       : 0,
     logMissedMatches: Math.log1p(missedMatchCount),
-    pointsPerAppearance: averageWithDecay(
-      appearances,
-      seasonDecayPerMatch,
-      pointsPrior,
-      match => match.points,
-    ),
+    pointsPerMatch: averageWithDecay(appearances, seasonDecay, pointsPrior, match => match.points),
     neverUsed: Number(history.length > 0 && appearances.length === 0),
     goalkeeper: Number(player.position === 'GK'),
   };
@@ -83,13 +73,13 @@ export function estimateSquadRole(
   history: readonly MatchRecord[],
   { longPlayMinutes }: ScoringRules,
 ): SquadRole {
-  const { seasonDecayPerMatch, exitPriorWeight, earlyExitRate, lateExitRate } = MINUTES_PARAMETERS;
+  const { seasonDecay, exitPriorWeight, earlyExitRate, lateExitRate } = MINUTES_PARAMETERS;
   const features = extractFeatures(player, history);
   const starts = history.filter(match => match.isStart);
 
   function estimateExitRate(priorRate: number, fromMinute: number, toMinute: number): number {
     const prior = { mean: priorRate, weight: exitPriorWeight };
-    return averageWithDecay(starts, seasonDecayPerMatch, prior, ({ minutes }) =>
+    return averageWithDecay(starts, seasonDecay, prior, ({ minutes }) =>
       Number(minutes >= fromMinute && minutes < toMinute),
     );
   }
@@ -115,7 +105,7 @@ export function estimateRoleWhenFit(
   const matches = player.chanceOfPlaying === null ? history : history.filter(isAppearance);
   const startProbability = averageWithDecay(
     matches,
-    MINUTES_PARAMETERS.seasonDecayPerMatch,
+    MINUTES_PARAMETERS.seasonDecay,
     getMinutesPrior(player),
     match => Number(match.isStart),
   );

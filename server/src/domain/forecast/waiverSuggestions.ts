@@ -2,12 +2,14 @@ import type { Ownership, Substitution } from '../league.js';
 import { POSITIONS } from '../season.js';
 import type { Forecast } from './forecast.js';
 import { type PlayerOutlook, rankFreeAgents, rankPlayers } from './outlook.js';
-import { describeSetback, hasLongAbsence } from './setbacks.js';
+import { describeSetback, hasLongAbsence, hasShortSetback } from './setbacks.js';
 import { describeStrength } from './strengths.js';
 
 const MAX_SUGGESTION_COUNT = 5;
 /** A smaller gain over three gameweeks is within the model's error. */
 const MIN_PROJECTED_GAIN = 1;
+const STRONG_POINTS_PER_MATCH = 4;
+const STRONG_DRAFT_RANK = 50;
 
 export interface WaiverSuggestion extends Substitution {
   /** The next best claim for the same drop, in case another manager wins `inPlayerId`. */
@@ -16,7 +18,13 @@ export interface WaiverSuggestion extends Substitution {
   reason: string;
 }
 
-/** The signing must also be better beyond the outlook, so a blank or a short injury drops no star. */
+function isStrongPlayer({ player, pointsWhenFit }: PlayerOutlook): boolean {
+  return (
+    pointsWhenFit >= STRONG_POINTS_PER_MATCH || (player.draftRank ?? Infinity) <= STRONG_DRAFT_RANK
+  );
+}
+
+/** A drop is permanent, so the signing must also be the better player beyond the outlook. */
 function isUpgrade(incoming: PlayerOutlook, outgoing: PlayerOutlook): boolean {
   return (
     incoming.projectedPoints - outgoing.projectedPoints >= MIN_PROJECTED_GAIN &&
@@ -36,27 +44,24 @@ function suggestSwaps(
   squad: readonly PlayerOutlook[],
   freeAgents: readonly PlayerOutlook[],
 ): WaiverSuggestion[] {
-  const outgoingByIncoming = new Map<PlayerOutlook, PlayerOutlook>();
-
-  function findUpgrade(outgoing: PlayerOutlook): PlayerOutlook | undefined {
-    return freeAgents.find(
-      incoming => !outgoingByIncoming.has(incoming) && isUpgrade(incoming, outgoing),
-    );
-  }
-
+  const suggestions: WaiverSuggestion[] = [];
   for (const outgoing of squad.toReversed()) {
-    const incoming = findUpgrade(outgoing);
+    const [incoming, fallback] = freeAgents.filter(
+      candidate =>
+        isUpgrade(candidate, outgoing) &&
+        suggestions.every(({ inPlayerId }) => inPlayerId !== candidate.player.id),
+    );
     if (incoming) {
-      outgoingByIncoming.set(incoming, outgoing);
+      suggestions.push({
+        inPlayerId: incoming.player.id,
+        outPlayerId: outgoing.player.id,
+        fallbackPlayerId: fallback?.player.id ?? null,
+        projectedGain: incoming.projectedPoints - outgoing.projectedPoints,
+        reason: explainSwap(forecast, incoming, outgoing),
+      });
     }
   }
-  return [...outgoingByIncoming].map(([incoming, outgoing]) => ({
-    inPlayerId: incoming.player.id,
-    outPlayerId: outgoing.player.id,
-    fallbackPlayerId: findUpgrade(outgoing)?.player.id ?? null,
-    projectedGain: incoming.projectedPoints - outgoing.projectedPoints,
-    reason: explainSwap(forecast, incoming, outgoing),
-  }));
+  return suggestions;
 }
 
 /** Same-position add and drop pairs for the squad of `entryId`, largest projected gain first. */
@@ -65,12 +70,13 @@ export function suggestWaivers(
   ownership: Ownership,
   entryId: number,
 ): WaiverSuggestion[] {
-  return POSITIONS.flatMap(position => {
-    const squad = rankPlayers(forecast, position).filter(
-      ({ player }) => ownership.ownerByPlayerId.get(player.id) === entryId,
-    );
+  const suggestions = POSITIONS.flatMap(position => {
+    const squad = rankPlayers(forecast, position)
+      .filter(({ player }) => ownership.ownerByPlayerId.get(player.id) === entryId)
+      .filter(outlook => !(isStrongPlayer(outlook) && hasShortSetback(outlook, forecast)));
     return suggestSwaps(forecast, squad, rankFreeAgents(forecast, ownership, position));
-  })
+  });
+  return suggestions
     .sort((left, right) => right.projectedGain - left.projectedGain)
     .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit';
-import type { MatchRecord } from './matchHistory.js';
+import { STARTER_COUNT } from '../league.js';
+import { type Position, POSITIONS } from '../season.js';
 import type { PlayerProfile } from './forecastInput.js';
+import type { MatchRecord } from './matchHistory.js';
 import { MINUTES_PARAMETERS } from './parameters.js';
 import type { SquadRole } from './squadRole.js';
 import { scaleOdds, shrinkRate, sumWithDecay } from './statistics.js';
-import { STARTER_COUNT } from '../league.js';
-import { type Position, POSITIONS } from '../season.js';
 
 interface Candidate {
   player: PlayerProfile;
@@ -22,7 +22,7 @@ function countRecentStarts(candidates: readonly Candidate[]): number {
   );
 }
 
-/** Above 1 when the club's available players would not fill the position's usual places. */
+/** Above 1 when the club's available players would give the position fewer starters than usual. */
 function computeShortage(
   position: Position,
   rivals: readonly Candidate[],
@@ -49,7 +49,8 @@ export function adjustForCompetition<Member extends Candidate>(squad: readonly M
   return POSITIONS.flatMap(position => {
     const rivals = squad.filter(({ player }) => player.position === position);
     const oddsFactor =
-      computeShortage(position, rivals, recentMatchCount) ** MINUTES_PARAMETERS.shortageExponent;
+      computeShortage(position, rivals, recentMatchCount) **
+      MINUTES_PARAMETERS.shortageExponent[position];
     return rivals.map(member => ({
       ...member,
       role: {

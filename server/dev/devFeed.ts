@@ -36,6 +36,7 @@ export async function startDevFeed(
   clock: SimulatedClock,
 ): Promise<DevFeed> {
   if (source === 'live') {
+    clock.setRate(1);
     return { kind: 'live', suggestedTeams: [], ...LIVE_FEED };
   }
   if (source !== undefined) {

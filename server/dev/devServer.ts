@@ -1,5 +1,4 @@
 import cors from 'cors';
-import pretty from 'pino-pretty';
 import { parseConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/db/migrations.js';
 import { computeCadence } from '../src/domain/ingestion/cadence.js';
@@ -8,10 +7,12 @@ import { createPushSender } from '../src/modules/productionPushSender.js';
 import { createServer } from '../src/server.js';
 import { createControlsApp } from './controls/controlsApp.js';
 import { createDatabaseIfMissing, getConfiguredDatabaseUrl } from './databaseAdmin.js';
-import { startDevFeed } from './devFeed.js';
+import { startDevFeed, type DevFeed } from './devFeed.js';
 import { resetGameData } from './gameDataReset.js';
 import { startHttpListener } from './httpListener.js';
 import { createImmediateJobRunner } from './immediateJobs.js';
+import { backfillMatchDay } from './matchDayBackfill.js';
+import { createPrettyLogStream } from './prettyLog.js';
 import { createServerEnvironment, RELAXED_RATE_LIMITS } from './serverEnvironment.js';
 import { createSimulatedClock } from './simulatedClock.js';
 import { startSmtpInbox } from './smtpInbox.js';
@@ -26,6 +27,13 @@ const LOCAL_FEED_DEFAULTS = {
 interface DevServerOptions {
   feedSource: string | undefined;
   clockRate: number;
+}
+
+/** Opening a team adds its league to the search index ahead of the index job. */
+async function openSuggestedTeams({ suggestedTeams }: DevFeed, apiUrl: string) {
+  for (const { entryId } of suggestedTeams) {
+    await fetch(`${apiUrl}/matchup/${entryId}`, { method: 'HEAD' });
+  }
 }
 
 /** Starts the production server with its stand-ins, and the controls on the next port. */
@@ -46,7 +54,7 @@ export async function startDevServer({ feedSource, clockRate }: DevServerOptions
   });
   const server = createServer(config, {
     clock,
-    logger: createLogger(config.LOG_LEVEL, pretty({ ignore: 'pid,hostname', singleLine: true })),
+    logger: createLogger(config.LOG_LEVEL, createPrettyLogStream()),
     createPushSender,
     middleware: [cors({ exposedHeaders: '*' })],
   });
@@ -60,15 +68,13 @@ export async function startDevServer({ feedSource, clockRate }: DevServerOptions
     port: config.PORT === 0 ? 0 : config.PORT + 1,
   });
   await resetGameData(server.infrastructure.pool);
-  clock.setRate(clockRate);
+  if (feed.kind === 'simulated') {
+    await backfillMatchDay(server, feed.getGameweek(), clock);
+  }
   const apiUrl = `http://${config.HOST}:${await server.start()}`;
   await runJobs();
-  // Opening a team adds its league to the search index ahead of the index job.
-  await Promise.all(
-    feed.suggestedTeams.map(({ entryId }) =>
-      fetch(`${apiUrl}/matchup/${entryId}`, { method: 'HEAD' }),
-    ),
-  );
+  await openSuggestedTeams(feed, apiUrl);
+  clock.setRate(clockRate);
 
   return {
     apiUrl,

@@ -13,12 +13,17 @@ function parseOptions() {
   return { feedSource: values.feed, clockRate };
 }
 
+/** The preview finds the default ports by itself. */
+function formatPreviewUrl(apiUrl: string, controlsUrl: string): string {
+  return process.env.PORT ? `${PREVIEW_URL}?api=${apiUrl}&controls=${controlsUrl}` : PREVIEW_URL;
+}
+
 async function runDevServer() {
   const server = await startDevServer(parseOptions());
   const { apiUrl, controlsUrl, teamNames } = server;
   console.log(`
 Draftside is ready.
-  Preview     ${PREVIEW_URL}?api=${apiUrl}&controls=${controlsUrl}
+  Preview     ${formatPreviewUrl(apiUrl, controlsUrl)}
   API         ${apiUrl}
   Controls    ${controlsUrl}
   Search for  ${teamNames.join(', ') || "your team's link or id"}

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { invariant } from 'es-toolkit';
 import { parseFeedPath } from '../feed/feedResponse.js';
@@ -35,7 +35,8 @@ export function listRecordedIds(layers: RecordingLayer[], template: string): num
 function findSnapshotsDirectory(directory: string, temporaryDirectory: string) {
   const archive = path.join(directory, SNAPSHOTS_ARCHIVE);
   if (existsSync(archive)) {
-    const outputDirectory = mkdtempSync(path.join(temporaryDirectory, 'archive-'));
+    const outputDirectory = path.join(temporaryDirectory, path.basename(directory));
+    mkdirSync(outputDirectory, { recursive: true });
     execFileSync('tar', ['-xf', archive, '-C', outputDirectory]);
     return path.join(outputDirectory, SNAPSHOTS_DIRECTORY);
   }

@@ -1,4 +1,5 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { uniq } from 'es-toolkit';
@@ -19,7 +20,7 @@ export type ReplayFeed = Awaited<ReturnType<typeof startReplayFeed>>;
  * time. Where `directories` overlap, the later one wins.
  */
 export async function startReplayFeed(directories: string[], clock: SimulatedClock) {
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'draftside-replay-'));
+  const temporaryDirectory = path.join(tmpdir(), `draftside-replay-${randomUUID()}`);
   const layers = directories.flatMap(directory => readRecording(directory, temporaryDirectory));
   const snapshotTimes = uniq(layers.map(layer => layer.time))
     .filter(Number.isFinite)
@@ -45,7 +46,7 @@ export async function startReplayFeed(directories: string[], clock: SimulatedClo
       listPublicEntries(layers).map(({ id, name }) => ({ entryId: id, teamName: name })),
     stop: async () => {
       await server.stop();
-      await rm(temporaryDirectory, { recursive: true });
+      await rm(temporaryDirectory, { recursive: true, force: true });
     },
   };
 }

@@ -10,7 +10,7 @@ const MAX_BONUS = 3;
 const BPS_PER_POINT = 3;
 const BPS_PER_GOAL = 12;
 
-export interface Performance {
+interface Performance {
   player: Player;
   stats: Stats;
   isOnPitch: boolean;

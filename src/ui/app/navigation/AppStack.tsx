@@ -34,7 +34,11 @@ export function AppStack() {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
+      screenLayout={({ options, children }) => (
+        <RouteLayout isSheet={options.presentation === SHEET_OPTIONS.presentation}>
+          {children}
+        </RouteLayout>
+      )}
     >
       {hasTeam ? (
         <>

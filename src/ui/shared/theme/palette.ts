@@ -1,4 +1,5 @@
-export type Tone = 'primary' | 'opponent' | 'warning' | 'danger' | 'info' | 'neutral';
+export const TONES = ['primary', 'opponent', 'warning', 'danger', 'info', 'neutral'] as const;
+export type Tone = (typeof TONES)[number];
 export type ContentColor = Tone | 'text' | 'textSecondary' | 'onPrimary';
 
 export interface Palette extends Record<ContentColor, string> {
@@ -80,9 +81,11 @@ export const FIXED_COLORS = {
   staleHero: '#334155',
   switchThumb: '#FFFFFF',
   switchTrack: '#8592A680',
-  shirtOutline: '#94A3B899',
+  shirtOutline: '#8592A6CC',
   shadow: '#02061759',
 } as const;
+
+export const BOOKING_COLORS = { yellowCards: '#FBBF24', redCards: '#EF4444' } as const;
 
 /** Indexed by difficulty minus 1. */
 export const DIFFICULTY_COLORS = [

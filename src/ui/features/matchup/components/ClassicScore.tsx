@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LabelledFigure } from '@ui/shared/components/display/LabelledFigure';
 import { Typography } from '@ui/shared/components/display/Typography';
-import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
 import { RankChange } from '@ui/shared/components/football/RankChange';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { formatOrdinal } from '@ui/shared/format/numbers';
 import { joinDetails } from '@ui/shared/format/text';
+import { isForecastVisible, type ScoreProps } from '../format/scoreVisibility';
 import { findOwnStanding, hasProjectedStandings } from '../format/standings';
 import { CountingScore } from './CountingScore';
-import { MatchupStatePill, type ScoreProps } from './MatchupStatePill';
+import { MatchupStatePill } from './MatchupStatePill';
 
 export function ClassicScore({ matchup, freshnessStatus }: ScoreProps) {
   const { t } = useTranslation('matchup');
   const { team, state } = matchup;
   const standing = findOwnStanding(matchup);
-  const hasForecast = state !== 'final' && !isOutdated(freshnessStatus);
+  const hasForecast = isForecastVisible({ matchup, freshnessStatus });
 
   return (
     <>

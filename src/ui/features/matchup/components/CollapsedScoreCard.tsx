@@ -1,26 +1,26 @@
 import { StyleSheet } from 'react-native';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
+import { ResultBadge } from '@ui/shared/components/football/ResultBadge';
 import { HeroCard } from '@ui/shared/components/layout/HeroCard';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { formatOrdinal } from '@ui/shared/format/numbers';
+import { getVisibleResult, type ScoreProps } from '../format/scoreVisibility';
 import { findOwnStanding } from '../format/standings';
 import { CountingScore } from './CountingScore';
-import { MatchupResultBadge } from './MatchupResultBadge';
-import { MatchupStatePill, type ScoreProps } from './MatchupStatePill';
-
-export const COLLAPSED_CARD_HEIGHT = 50;
+import { MatchupStatePill } from './MatchupStatePill';
 
 export function CollapsedScoreCard(scoreProps: ScoreProps) {
   const { matchup, freshnessStatus } = scoreProps;
   const { team, opponent, state } = matchup;
+  const result = getVisibleResult(scoreProps);
   const standing = findOwnStanding(matchup);
 
   return (
     <HeroCard isStale={isOutdated(freshnessStatus)} style={styles.card}>
       <Inline style={styles.side}>
         <CountingScore score={team.score} variant="figureLarge" />
-        <MatchupResultBadge {...scoreProps} />
+        {result && <ResultBadge result={result} />}
       </Inline>
       <MatchupStatePill {...scoreProps} />
       <Inline justify="flex-end" style={styles.side}>
@@ -37,7 +37,7 @@ export function CollapsedScoreCard(scoreProps: ScoreProps) {
 
 const styles = StyleSheet.create({
   card: {
-    height: COLLAPSED_CARD_HEIGHT,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 0,

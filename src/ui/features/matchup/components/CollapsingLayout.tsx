@@ -1,22 +1,21 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
 import Animated, {
-  Extrapolation,
-  interpolate,
   useAnimatedReaction,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { PullToRefresh, type Refreshable } from '@ui/shared/components/controls/PullToRefresh';
 import { useBottomPadding } from '@ui/shared/components/layout/ScrollBody';
 import { defineStyles } from '@ui/shared/theme/defineStyles';
-import { GUTTER, SPACING } from '@ui/shared/theme/tokens';
+import { DURATIONS_MS, GUTTER, SPACING } from '@ui/shared/theme/tokens';
 import { useChangeEffect } from '../hooks/useChangeEffect';
-import { COLLAPSED_CARD_HEIGHT } from './CollapsedScoreCard';
 
-const FADE_DISTANCE = 32;
+const PINNED_HEIGHT = 50;
+const COLLAPSE_THRESHOLD_HEIGHT = 120;
 const STICKY_INDICES = [1];
 
 interface CollapsingLayoutProps {
@@ -30,8 +29,8 @@ interface CollapsingLayoutProps {
 }
 
 /**
- * The sticky block overlaps the bottom of `header`. As the header scrolls away,
- * `collapsedHeader` fades in over it, then stays pinned with `toolbar`.
+ * The sticky block overlaps the bottom of `header`. As the header scrolls away, `collapsedHeader`
+ * covers its visible part and shrinks with it, then stays pinned with `toolbar`.
  */
 export function CollapsingLayout({
   resource,
@@ -44,20 +43,16 @@ export function CollapsingLayout({
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const scrollRef = useRef<ScrollView>(null);
-  const scrollOffset = useSharedValue(0);
-  const trackScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
-  const pinOffset = Math.max(headerHeight - COLLAPSED_CARD_HEIGHT, FADE_DISTANCE);
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
 
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(
-      scrollOffset.get(),
-      [pinOffset - FADE_DISTANCE, pinOffset],
-      [0, 1],
-      Extrapolation.CLAMP,
-    ),
-  }));
+  const collapseStyle = useAnimatedStyle(() => {
+    const height = Math.max(headerHeight - scrollOffset.get(), PINNED_HEIGHT);
+    const isCollapsed = isScrolled && height < COLLAPSE_THRESHOLD_HEIGHT;
+    return { height, opacity: withTiming(isCollapsed ? 1 : 0, { duration: DURATIONS_MS.fast }) };
+  });
 
   useAnimatedReaction(
     () => scrollOffset.get() > 0,
@@ -69,7 +64,8 @@ export function CollapsingLayout({
   );
 
   useChangeEffect(contentKey, () => {
-    if (scrollOffset.get() > pinOffset) {
+    const pinOffset = headerHeight - PINNED_HEIGHT;
+    if (isScrolled && scrollOffset.get() > pinOffset) {
       scrollRef.current?.scrollTo({ y: pinOffset, animated: false });
     }
   });
@@ -78,9 +74,9 @@ export function CollapsingLayout({
     <Animated.ScrollView
       ref={scrollRef}
       refreshControl={<PullToRefresh resource={resource} />}
-      onScroll={trackScroll}
       stickyHeaderIndices={STICKY_INDICES}
       contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
+      onScroll={trackScroll}
     >
       <View
         style={styles.header}
@@ -89,9 +85,11 @@ export function CollapsingLayout({
         {header}
       </View>
       <View>
-        <Animated.View aria-hidden style={[styles.collapsedHeader, fadeStyle]}>
-          {isScrolled && collapsedHeader}
-        </Animated.View>
+        <View aria-hidden style={styles.collapsedSlot}>
+          <Animated.View style={[styles.collapsedHeader, collapseStyle]}>
+            {isScrolled && collapsedHeader}
+          </Animated.View>
+        </View>
         <View style={styles.toolbar}>{toolbar}</View>
       </View>
       <View style={styles.content}>{children}</View>
@@ -101,8 +99,9 @@ export function CollapsingLayout({
 
 const useStyles = defineStyles(palette => ({
   scrollContent: { flexGrow: 1, paddingHorizontal: GUTTER },
-  header: { gap: SPACING.md, marginBottom: -COLLAPSED_CARD_HEIGHT },
-  collapsedHeader: { height: COLLAPSED_CARD_HEIGHT, backgroundColor: palette.background },
+  header: { gap: SPACING.md, marginBottom: -PINNED_HEIGHT },
+  collapsedSlot: { height: PINNED_HEIGHT, justifyContent: 'flex-end' },
+  collapsedHeader: { backgroundColor: palette.background },
   toolbar: { paddingVertical: SPACING.md, backgroundColor: palette.background },
   content: { flexGrow: 1, gap: SPACING.md },
 }));

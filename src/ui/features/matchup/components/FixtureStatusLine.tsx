@@ -1,24 +1,11 @@
 import { StyleSheet } from 'react-native';
-import type { PlayerFixture, StatName } from '@data/api/types';
-import { Glyph } from '@ui/shared/components/display/Glyph';
+import type { PlayerFixture } from '@data/api/types';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { joinDetails } from '@ui/shared/format/text';
 import type { ContentColor } from '@ui/shared/theme/palette';
 import { describeFixtureStatus, listScoringEvents } from '../format/lineup';
-import { EVENT_GLYPHS } from './eventGlyphs';
-
-/** The events that get an icon; "inherit" takes the line's colour. */
-const EVENT_COLORS: Partial<Record<StatName, ContentColor | 'inherit'>> = {
-  goals: 'inherit',
-  assists: 'inherit',
-  cleanSheets: 'inherit',
-  penaltiesSaved: 'inherit',
-  yellowCards: 'warning',
-  redCards: 'danger',
-  ownGoals: 'danger',
-  penaltiesMissed: 'danger',
-};
+import { EventMark, MARKED_STATS } from './EventMark';
 
 interface FixtureStatusLineProps {
   fixture: PlayerFixture;
@@ -35,20 +22,7 @@ export function FixtureStatusLine({
   isCurrent,
   isMirrored,
 }: FixtureStatusLineProps) {
-  const glyphs = listScoringEvents(fixture).flatMap(({ stat, value }) => {
-    const eventColor = EVENT_COLORS[stat];
-    if (!eventColor) {
-      return [];
-    }
-    return Array.from({ length: value }, (_, index) => (
-      <Glyph
-        key={`${stat}:${index}`}
-        name={EVENT_GLYPHS[stat]}
-        size={12}
-        color={eventColor === 'inherit' ? color : eventColor}
-      />
-    ));
-  });
+  const markedEvents = listScoringEvents(fixture).filter(line => MARKED_STATS.includes(line.stat));
 
   return (
     <Inline gap="xxs" justify={isMirrored ? 'flex-end' : 'flex-start'} style={styles.line}>
@@ -60,7 +34,11 @@ export function FixtureStatusLine({
       >
         {joinDetails(opponentLabel, describeFixtureStatus(fixture, isCurrent))}
       </Typography>
-      {glyphs}
+      {markedEvents.flatMap(({ stat, value, points }) =>
+        Array.from({ length: value }, (_, index) => (
+          <EventMark key={`${stat}:${index}`} stat={stat} color={points < 0 ? 'danger' : color} />
+        )),
+      )}
     </Inline>
   );
 }

@@ -2,23 +2,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Matchup, MatchupTeam, WinChance } from '@data/api/types';
 import { Typography } from '@ui/shared/components/display/Typography';
-import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
+import { ResultBadge } from '@ui/shared/components/football/ResultBadge';
 import { WinChanceBar } from '@ui/shared/components/football/WinChanceBar';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { formatScorePair } from '@ui/shared/format/numbers';
+import { joinPhrases } from '@ui/shared/format/text';
 import { describeScore } from '../format/outlook';
+import { getVisibleResult, isForecastVisible, type ScoreProps } from '../format/scoreVisibility';
 import { CountingScore } from './CountingScore';
-import { MatchupResultBadge } from './MatchupResultBadge';
-import { MatchupStatePill, type ScoreProps } from './MatchupStatePill';
+import { MatchupStatePill } from './MatchupStatePill';
+
+const MAX_TWO_DIGIT_SCORE = 99;
 
 export function HeadToHeadScore({
   opponent,
   ...scoreProps
 }: ScoreProps & { opponent: MatchupTeam }) {
-  const { t } = useTranslation('matchup');
-  const { matchup, freshnessStatus } = scoreProps;
-  const { team, state, winChance } = matchup;
-  const hasForecast = state !== 'final' && !isOutdated(freshnessStatus);
+  const { t } = useTranslation(['matchup', 'common']);
+  const { matchup } = scoreProps;
+  const { team, state, isSettled, winChance } = matchup;
+  const scoreVariant =
+    Math.max(team.score, opponent.score) > MAX_TWO_DIGIT_SCORE ? 'scoreCompact' : 'score';
+  const hasForecast = isForecastVisible(scoreProps);
+  const result = getVisibleResult(scoreProps);
+  const scoreLabel = joinPhrases(describeScore(matchup), result && t(`common:result.${result}`));
 
   function getCaption({ isAverage, managerName, playersLeft }: MatchupTeam) {
     if (isAverage) {
@@ -38,19 +45,23 @@ export function HeadToHeadScore({
           {opponent.teamName}
         </Typography>
       </Inline>
-      <Inline role="group" aria-label={describeScore(matchup)} gap="xxs" justify="space-between">
+      <Inline accessible role="group" aria-label={scoreLabel} gap="xxs" justify="space-between">
         <Inline gap="xs" style={styles.score}>
-          <CountingScore score={team.score} />
-          <MatchupResultBadge {...scoreProps} />
+          <CountingScore score={team.score} variant={scoreVariant} />
+          {result && <ResultBadge result={result} />}
         </Inline>
         {hasForecast && <ProjectedScore matchup={matchup} />}
         {state === 'final' && (
-          <Typography variant="labelSmall" color="textSecondary" numberOfLines={2}>
-            {t('card.fullTime')}
+          <Typography
+            variant="caption"
+            color={isSettled ? 'textSecondary' : 'warning'}
+            numberOfLines={1}
+          >
+            {t(isSettled ? 'card.fullTime' : 'card.provisional')}
           </Typography>
         )}
         <Inline justify="flex-end" style={styles.score}>
-          <CountingScore score={opponent.score} />
+          <CountingScore score={opponent.score} variant={scoreVariant} />
         </Inline>
       </Inline>
       <Inline justify="space-between">

@@ -20,11 +20,14 @@ import { FixtureStatusLine } from './FixtureStatusLine';
 import { SubstitutionLine } from './SubstitutionLine';
 
 const NO_POINTS = '–';
+const TWO_LINE_HEIGHT = 33;
+const SHIRT_SIZES = { left: 25, right: 25, full: 30 };
 
 export type CellPlacement = 'left' | 'right' | 'full';
 
 interface LineupCellProps extends LineupEntry {
   placement: CellPlacement;
+  hasShirt: boolean;
   onSelectPlayer: (playerId: number) => void;
 }
 
@@ -38,6 +41,7 @@ function arePropsEqual(
 
 export const LineupCell = memo(function LineupCell({
   placement,
+  hasShirt,
   onSelectPlayer,
   ...entry
 }: LineupCellProps) {
@@ -63,8 +67,12 @@ export const LineupCell = memo(function LineupCell({
       style={[styles.cell, styles[placement]]}
     >
       <ChangeFlash value={player.points} tone={isMirrored ? 'opponent' : 'primary'} />
-      <Inline gap={isFullWidth ? 'md' : 'xs'} isReversed={isMirrored}>
-        <ClubShirt clubShortName={player.clubShortName} size={isFullWidth ? 30 : 25} />
+      <Inline gap={isFullWidth ? 'md' : 'xs'} isReversed={isMirrored} style={styles.summary}>
+        {hasShirt && (
+          <View style={styles.shirt}>
+            <ClubShirt clubShortName={player.clubShortName} size={SHIRT_SIZES[placement]} />
+          </View>
+        )}
         <View style={styles.details}>
           <Inline gap="xs" justify={isMirrored ? 'flex-end' : 'flex-start'} style={styles.nameLine}>
             <Typography variant={isFullWidth ? 'label' : 'labelSmall'} numberOfLines={1}>
@@ -107,11 +115,13 @@ export const LineupCell = memo(function LineupCell({
         </Typography>
       </Inline>
       {substitution && (
-        <SubstitutionLine
-          substitution={substitution}
-          isAtRisk={player.status !== 'available' || player.isLeftOut}
-          isMirrored={isMirrored}
-        />
+        <View style={isFullWidth && styles.indented}>
+          <SubstitutionLine
+            substitution={substitution}
+            isAtRisk={player.status !== 'available' || player.isLeftOut}
+            isMirrored={isMirrored}
+          />
+        </View>
       )}
     </Touchable>
   );
@@ -122,7 +132,10 @@ const styles = StyleSheet.create({
   left: { paddingLeft: 10, paddingRight: SPACING.xs },
   right: { paddingLeft: SPACING.xs, paddingRight: 10 },
   full: { paddingHorizontal: SPACING.md },
-  details: { flex: 1 },
+  details: { flex: 1, marginHorizontal: 1 },
   nameLine: { flexWrap: 'wrap', rowGap: 0 },
-  points: { minWidth: 24 },
+  indented: { marginLeft: SHIRT_SIZES.full + SPACING.md },
+  summary: { alignItems: 'flex-start' },
+  shirt: { height: TWO_LINE_HEIGHT, justifyContent: 'center' },
+  points: { minWidth: 26, paddingHorizontal: SPACING.xxs, lineHeight: TWO_LINE_HEIGHT },
 });

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import type { Matchup, MatchupTeam } from '@data/api/types';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { ListCard } from '@ui/shared/components/layout/Card';
@@ -7,6 +8,9 @@ import { defineStyles } from '@ui/shared/theme/defineStyles';
 import { SPACING } from '@ui/shared/theme/tokens';
 import { findSubstitution } from '../format/lineup';
 import { LineupCell, type CellPlacement } from './LineupCell';
+
+/** In a narrower card, two columns give the shirts' width to the names. */
+const MIN_WIDTH_FOR_PAIRED_SHIRTS = 320;
 
 interface LineupsSectionProps {
   matchup: Matchup;
@@ -17,6 +21,7 @@ interface LineupsSectionProps {
 export function LineupsSection({ matchup, isCurrent, onSelectPlayer }: LineupsSectionProps) {
   const { t } = useTranslation('matchup');
   const styles = useStyles();
+  const [isNarrow, setIsNarrow] = useState(false);
   const { team, isExpectedLineup } = matchup;
   const opponent = matchup.opponent?.isAverage ? null : matchup.opponent;
   const isUpcoming = matchup.state === 'upcoming';
@@ -34,6 +39,7 @@ export function LineupsSection({ matchup, isCurrent, onSelectPlayer }: LineupsSe
           substitution={findSubstitution(side, player.id)}
           projection={isUpcoming ? (player.projectedPoints?.toFixed(1) ?? null) : null}
           placement={placement}
+          hasShirt={placement === 'full' || !isNarrow}
           isCurrent={isCurrent}
           onSelectPlayer={onSelectPlayer}
         />
@@ -56,7 +62,12 @@ export function LineupsSection({ matchup, isCurrent, onSelectPlayer }: LineupsSe
   }
 
   return (
-    <>
+    <View
+      style={styles.section}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setIsNarrow(layout.width / PixelRatio.getFontScale() < MIN_WIDTH_FOR_PAIRED_SHIRTS)
+      }
+    >
       <ListCard
         title={isUpcoming ? upcomingTitle : undefined}
         titleTrailing={<Note text={t('lineups.projectedPoints')} />}
@@ -66,7 +77,7 @@ export function LineupsSection({ matchup, isCurrent, onSelectPlayer }: LineupsSe
       <ListCard title={t('lineups.bench')}>{renderRows({ isCounted: false })}</ListCard>
       {isExpectedLineup && <Note text={t('lineups.expectedNote')} />}
       {matchup.opponent?.isAverage && <Note text={t('lineups.averageNote')} />}
-    </>
+    </View>
   );
 }
 
@@ -79,6 +90,7 @@ function Note({ text }: { text: string }) {
 }
 
 const useStyles = defineStyles(palette => ({
+  section: { gap: SPACING.md },
   pair: { flexDirection: 'row' },
   half: { flex: 1 },
   centerLine: {

@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { Matchup } from '@data/api/types';
-import type { Freshness } from '@domain/freshness';
 import { OutlinedPill } from '@ui/shared/components/display/OutlinedPill';
 import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
-
-export interface ScoreProps {
-  matchup: Matchup;
-  freshnessStatus: Freshness['status'];
-}
+import type { ScoreProps } from '../format/scoreVisibility';
 
 export function MatchupStatePill({ matchup, freshnessStatus }: ScoreProps) {
   const { t } = useTranslation('matchup');
@@ -17,7 +11,7 @@ export function MatchupStatePill({ matchup, freshnessStatus }: ScoreProps) {
     return isSettled ? (
       <OutlinedPill tone="neutral" label={t('card.final')} />
     ) : (
-      <OutlinedPill tone="warning" label={t('card.provisional')} />
+      <OutlinedPill tone="warning" label={t('card.fullTime')} />
     );
   }
   if (isOutdated(freshnessStatus)) {

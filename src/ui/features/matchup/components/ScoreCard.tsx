@@ -4,9 +4,9 @@ import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
 import { Divider } from '@ui/shared/components/layout/Card';
 import { HeroCard } from '@ui/shared/components/layout/HeroCard';
 import { describeOutlook } from '../format/outlook';
+import type { ScoreProps } from '../format/scoreVisibility';
 import { ClassicScore } from './ClassicScore';
 import { HeadToHeadScore } from './HeadToHeadScore';
-import type { ScoreProps } from './MatchupStatePill';
 
 export function ScoreCard({ isOwnTeam, ...scoreProps }: ScoreProps & { isOwnTeam: boolean }) {
   const { matchup, freshnessStatus } = scoreProps;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Matchup } from '@data/api/types';
+import type { ForecastSample, Matchup } from '@data/api/types';
 import { MessageView } from '@ui/shared/components/feedback/MessageView';
 import { ResourceView } from '@ui/shared/components/feedback/ResourceView';
 import { SkeletonBlock, SkeletonRows } from '@ui/shared/components/feedback/Skeleton';
@@ -9,6 +9,19 @@ import { useResource } from '@ui/shared/hooks/useResource';
 import { ForecastChart } from './ForecastChart';
 import { PendingPointsCard } from './PendingPointsCard';
 import { PointsChangeRow } from './PointsChangeRow';
+
+/** Ends the chart on the figure that the score card shows; empty unless the matchup is in progress. */
+function getCurrentSamples({
+  state,
+  updatedAt,
+  winChance,
+  team: { projectedScore },
+}: Matchup): ForecastSample[] {
+  if (state !== 'live' || projectedScore === null) {
+    return [];
+  }
+  return [{ seenAt: updatedAt, winPercent: winChance?.win ?? null, projectedScore }];
+}
 
 interface TimelineSectionProps {
   matchup: Matchup;
@@ -36,7 +49,7 @@ export function TimelineSection({
       {({ items, forecastSamples }) => (
         <>
           <ForecastChart
-            samples={forecastSamples}
+            samples={[...forecastSamples, ...getCurrentSamples(matchup)]}
             chanceTitle={chanceTitle}
             isLive={isCurrent && matchup.state === 'live'}
           />

@@ -21,7 +21,7 @@ export function LabelledFigure({
   variant = 'figureLarge',
 }: LabelledFigureProps) {
   return (
-    <View accessible style={styles.figure}>
+    <View accessible role="group" aria-label={`${label}, ${value}`} style={styles.figure}>
       <Inline gap="xs">
         <Typography variant={variant} color={color}>
           {value}

@@ -6,14 +6,14 @@ import { GUTTER, RADII, SPACING } from '@ui/shared/theme/tokens';
 import { PaletteContext } from '@ui/shared/theme/usePalette';
 
 interface FloatingBarProps {
-  bottom?: number;
+  offset?: { top: number } | { bottom: number };
   children: ReactNode;
 }
 
-/** A row over the bottom of its parent, dark in both themes. */
-export function FloatingBar({ bottom = SPACING.md, children }: FloatingBarProps) {
+/** A row that floats over its parent, dark in both themes. */
+export function FloatingBar({ offset = { bottom: SPACING.md }, children }: FloatingBarProps) {
   return (
-    <Animated.View entering={FadeInDown} style={[styles.bar, { bottom }]}>
+    <Animated.View entering={FadeInDown} style={[styles.bar, offset]}>
       <PaletteContext value={HERO_PALETTE}>{children}</PaletteContext>
     </Animated.View>
   );

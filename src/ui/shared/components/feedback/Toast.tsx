@@ -41,7 +41,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-export function ToastOutlet() {
+export function ToastOutlet({ edge }: { edge: 'top' | 'bottom' }) {
   const toast = use(CurrentToastContext);
   const setToast = use(SetToastContext);
   const insets = useSafeAreaInsets();
@@ -49,9 +49,13 @@ export function ToastOutlet() {
     return null;
   }
   const { message, action } = toast;
+  const offset =
+    edge === 'top'
+      ? { top: insets.top + SPACING.md }
+      : { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.md };
 
   return (
-    <FloatingBar bottom={insets.bottom + TAB_BAR_HEIGHT + SPACING.md}>
+    <FloatingBar offset={offset}>
       <Typography variant="labelSmall" style={styles.message}>
         {message}
       </Typography>

@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Matchup, Standing } from '@data/api/types';
-import { describeStanding } from '@ui/shared/format/standings';
+import { describeStanding, getRankGain } from '@ui/shared/format/standings';
 import { SPACING } from '@ui/shared/theme/tokens';
+import { Glyph } from '../display/Glyph';
 import { Typography } from '../display/Typography';
 import { ListCard } from '../layout/Card';
 import { Inline } from '../layout/Inline';
@@ -77,7 +78,11 @@ const LeagueTableRow = memo(function LeagueTableRow({
         {standing.rank}
       </Typography>
       <View style={styles.rankChange}>
-        <RankChange standing={standing} />
+        {getRankGain(standing) === 0 ? (
+          <Glyph name="minus" size={10} />
+        ) : (
+          <RankChange standing={standing} />
+        )}
       </View>
       <Typography variant="labelSmall" numberOfLines={2} style={styles.teamName}>
         {standing.teamName}
@@ -98,5 +103,5 @@ const styles = StyleSheet.create({
   rank: { minWidth: 16 },
   rankChange: { minWidth: 24 },
   teamName: { flex: 1 },
-  column: { minWidth: 40, textAlign: 'right' },
+  column: { minWidth: 42, textAlign: 'right' },
 });

@@ -3,7 +3,7 @@ import type { Tone } from '@ui/shared/theme/palette';
 import { Tile } from '../display/Tile';
 import { Typography } from '../display/Typography';
 
-const AVATAR_TONES = ['primary', 'opponent', 'warning', 'info'] as const satisfies Tone[];
+const AVATAR_TONES = ['primary', 'opponent', 'warning'] as const satisfies Tone[];
 
 interface TeamAvatarProps {
   entryId: number;

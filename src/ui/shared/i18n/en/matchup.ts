@@ -57,7 +57,7 @@ export const matchup = {
     cameOn: 'On for {{name}}',
     cameOnForNow: 'On for {{name}}, can change',
     wentOff: 'Replaced by {{name}}',
-    provisional: "{{name}} comes in if he's out",
+    provisional: '{{name}} comes in if out',
   },
   timeline: {
     ownChance: 'Your chance to win, %',
@@ -99,8 +99,8 @@ export const matchup = {
   pending: {
     title: 'About to change',
     bonus: 'Provisional bonus, already counted',
-    defensiveContribution_one: '{{count}} defensive action away',
-    defensiveContribution_other: '{{count}} defensive actions away',
+    defensiveContribution_one: '{{count}} defensive action from {{points}}',
+    defensiveContribution_other: '{{count}} defensive actions from {{points}}',
   },
   league: { projected: 'Projected standings', settled: 'Standings' },
   season: {

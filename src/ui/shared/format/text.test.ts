@@ -1,0 +1,10 @@
+import { extractInitials } from './text';
+
+it.each([
+  ['net six and chill', 'NS'],
+  ['Gegenpressed', 'G'],
+  ['⚽ Ødegaard’s XI', 'ØX'],
+  ['🔥🔥🔥', '🔥'],
+])('abbreviates %s as %s', (name, expectedInitials) => {
+  expect(extractInitials(name)).toBe(expectedInitials);
+});

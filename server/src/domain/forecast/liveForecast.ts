@@ -6,6 +6,7 @@ import {
   buildConstantDistribution,
   computeMean,
   type Distribution,
+  type DistributionCase,
   mixDistributions,
 } from './distribution.js';
 import { projectRestOfFixture } from './fixtureRemainder.js';

@@ -1,12 +1,13 @@
 import { DAY_MS } from '../durations.js';
 import { findReturnTime } from './availability.js';
 import type { Forecast, PlayerForecast } from './forecast.js';
-import { countMissedMatches } from './matchHistory.js';
+import { countMissedMatches, isAppearance } from './matchHistory.js';
 import { formatPeriod, listRecentMatches } from './strengths.js';
 
 const LONG_ABSENCE_MS = 42 * DAY_MS;
 /** An absence without a return date counts as long once it has lasted this many matches. */
 const LONG_ABSENCE_MATCH_COUNT = 8;
+const RECOVERY_MATCH_COUNT = 3;
 const MIN_REGULAR_START_SHARE = 0.7;
 
 function findBlankGameweek({ fixtures }: PlayerForecast, forecast: Forecast): number | undefined {
@@ -29,10 +30,19 @@ export function hasLongAbsence({ player, history, fixtures }: PlayerForecast): b
     : returnTime - Date.parse(nextKickoffAt) > LONG_ABSENCE_MS;
 }
 
-/** True for a blank gameweek, or a flag that should clear soon. */
+/** A player who has been flagged and has just missed a match may still be regaining fitness. */
+function mayBeRecovering({ player, history }: PlayerForecast): boolean {
+  return (
+    player.chanceOfPlaying !== null &&
+    !history.slice(0, RECOVERY_MATCH_COUNT).every(isAppearance) &&
+    countMissedMatches(history) < LONG_ABSENCE_MATCH_COUNT
+  );
+}
+
+/** True for a blank gameweek, a flag that should clear soon, or one that has just cleared. */
 export function hasShortSetback(playerForecast: PlayerForecast, forecast: Forecast): boolean {
   return playerForecast.player.status === 'available'
-    ? findBlankGameweek(playerForecast, forecast) !== undefined
+    ? mayBeRecovering(playerForecast) || findBlankGameweek(playerForecast, forecast) !== undefined
     : !hasLongAbsence(playerForecast);
 }
 

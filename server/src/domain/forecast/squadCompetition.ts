@@ -1,11 +1,10 @@
 import { sumBy } from 'es-toolkit';
-import { STARTER_COUNT } from '../league.js';
 import { type Position, POSITIONS } from '../season.js';
 import type { PlayerProfile } from './forecastInput.js';
 import type { MatchRecord } from './matchHistory.js';
 import { MINUTES_PARAMETERS } from './parameters.js';
 import type { SquadRole } from './squadRole.js';
-import { scaleOdds, shrinkRate, sumWithDecay } from './statistics.js';
+import { countWithDecay, scaleOdds, shrinkRate, sumWithDecay } from './statistics.js';
 
 interface Candidate {
   player: PlayerProfile;
@@ -45,7 +44,8 @@ function computeShortage(
 
 /** Raises the start odds of a club's players when a rival is out, and lowers them when he returns. */
 export function adjustForCompetition<Member extends Candidate>(squad: readonly Member[]): Member[] {
-  const recentMatchCount = countRecentStarts(squad) / STARTER_COUNT;
+  const matchCount = Math.max(0, ...squad.map(({ history }) => history.length));
+  const recentMatchCount = countWithDecay(matchCount, MINUTES_PARAMETERS.formationDecayPerMatch);
   return POSITIONS.flatMap(position => {
     const rivals = squad.filter(({ player }) => player.position === position);
     const oddsFactor =

@@ -23,13 +23,18 @@ export function sumWithDecay<Item>(
   return total;
 }
 
+/** The total weight that `sumWithDecay` gives to `itemCount` items. */
+export function countWithDecay(itemCount: number, decay: number): number {
+  return (1 - decay ** itemCount) / (1 - decay);
+}
+
 export function averageWithDecay<Item>(
   items: readonly Item[],
   decay: number,
   prior: Prior,
   getValue: (item: Item) => number,
 ): number {
-  const totalWeight = (1 - decay ** items.length) / (1 - decay);
+  const totalWeight = countWithDecay(items.length, decay);
   return shrinkRate(sumWithDecay(items, decay, getValue), totalWeight, prior);
 }
 

@@ -9,7 +9,7 @@ import {
 import type { LineupProjection } from './lineupProjection.js';
 import { convertLogOdds } from './statistics.js';
 
-/** With so few slots left the margin is too lumpy for a smooth curve, and cheap to enumerate. */
+/** With so few slots left the margin is far from normal, and cheap to compute exactly. */
 const MAX_EXACT_SLOT_COUNT = 3;
 const MIN_UNFINISHED_PERCENT = 1;
 
@@ -52,7 +52,7 @@ function getNormalProbability(zScore: number): number {
   return convertLogOdds(1.5976 * zScore + 0.070566 * zScore ** 3);
 }
 
-/** A normal distribution with the first Edgeworth correction, since big hauls skew scores. */
+/** A normal distribution with the first Edgeworth correction, because points are right-skewed. */
 function buildApproximateMargin(terms: readonly MarginTerm[]): CumulativeDistribution {
   const mean = sumBy(terms, ({ weight, lineup }) => weight * lineup.projectedScore);
   const variance = sumBy(

@@ -116,6 +116,12 @@ describe('suggestWaivers', () => {
     ).toEqual([]);
   });
 
+  it('keeps an early draft pick in poor form who has just recovered', () => {
+    const recovered = { id: 1, draftRank: 20, chanceOfPlaying: 100, missedGameweeks: [8, 9] };
+
+    expect(suggestForSquad([recovered])).toEqual([]);
+  });
+
   it('drops a strong player who is out for months', () => {
     const [suggestion] = suggestForSquad([{ ...STAR, ...buildInjury('1 Apr') }]);
 

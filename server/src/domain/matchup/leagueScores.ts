@@ -7,7 +7,7 @@ import { isLineupComplete, scoreLineup } from '../scoring/scoreLineup.js';
 import { getPointsRank } from '../standings/ranking.js';
 
 export const MATCHUP_STATES = ['upcoming', 'live', 'final'] as const;
-export type MatchupState = (typeof MATCHUP_STATES)[number];
+type MatchupState = (typeof MATCHUP_STATES)[number];
 
 export type MatchResult = 'W' | 'D' | 'L';
 

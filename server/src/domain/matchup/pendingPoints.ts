@@ -60,7 +60,7 @@ function listAwards(
     picks.flatMap(pick => {
       const award = pick.isCounted ? findAward(pick) : null;
       const { id: playerId, name: playerName } = pick.player;
-      return award ? [{ ...award, entryId, playerId, playerName }] : [];
+      return award ? [{ entryId, playerId, playerName, ...award }] : [];
     }),
   );
 }

@@ -32,7 +32,7 @@ function compareRows(first: TableRow, second: TableRow): number {
 function addGameweek(row: TableRow, scores: LeagueScores): Omit<Standing, 'rank' | 'previousRank'> {
   const matchup = scores.matchupByEntryId.get(row.entryId);
   if (!matchup || !scores.hasStarted) {
-    return { ...row, gameweekPoints: 0, gameweekRank: 1, result: null };
+    return { gameweekPoints: 0, gameweekRank: 1, result: null, ...row };
   }
   const { team, result, gameweekRank } = matchup;
   return {
@@ -52,8 +52,8 @@ export function projectStandings(
   scores: LeagueScores,
 ): Standing[] {
   const rows = tableBefore.map(row => ({
-    ...addGameweek(row, scores),
     previousRank: row.played > 0 ? getRank(row, tableBefore, compareRows) : null,
+    ...addGameweek(row, scores),
   }));
-  return rows.map(row => ({ ...row, rank: getRank(row, rows, compareRows) })).sort(compareRows);
+  return rows.map(row => ({ rank: getRank(row, rows, compareRows), ...row })).sort(compareRows);
 }

@@ -88,5 +88,5 @@ export function listPointsChanges(
 ): PointsChange[] {
   return after.picks
     .flatMap(pick => listPickChanges(before, after, pick))
-    .map(change => ({ ...change, entryId: after.entryId }));
+    .map(change => ({ entryId: after.entryId, ...change }));
 }

@@ -48,7 +48,7 @@ function listFrameItems(before: MatchupFrame | undefined, after: MatchupFrame): 
     } else {
       opponentScore += change.points;
     }
-    return { ...change, seenAt, teamScore, opponentScore: opponent ? opponentScore : null };
+    return { seenAt, teamScore, opponentScore: opponent ? opponentScore : null, ...change };
   });
 }
 

@@ -33,5 +33,5 @@ export function presentStanding(
   standing: Standing,
 ): z.output<typeof standingSchema> {
   const teamName = getTeamName(view.leagueSnapshot.league.entries, standing.entryId);
-  return { ...standing, teamName };
+  return { teamName, ...standing };
 }

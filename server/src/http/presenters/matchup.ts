@@ -18,6 +18,7 @@ import { presentPlayerFixtures, presentPlayerSummary } from './playerSummary.js'
 type MatchupResponse = z.output<typeof matchupSchema>;
 type TeamResponse = MatchupResponse['team'];
 
+// Spreads come last: on Node 20, adding keys after a leading spread is many times slower.
 function presentPick(
   view: LeagueView,
   entryId: number,
@@ -25,7 +26,6 @@ function presentPick(
 ): TeamResponse['players'][number] {
   const { player, playStatus } = pick;
   return {
-    ...presentPlayerSummary(view.season, player, view.waiverGains.get(player.id) === entryId),
     slot: pick.slot,
     isCounted: pick.isCounted,
     playStatus,
@@ -35,6 +35,7 @@ function presentPick(
     projectedPoints:
       playStatus === 'done' ? null : round(projectPickPoints(view.liveForecast, pick), 1),
     fixtures: presentPlayerFixtures(view.season, pick, view.scores.isSettled),
+    ...presentPlayerSummary(view.season, player, view.waiverGains.get(player.id) === entryId),
   };
 }
 
@@ -47,13 +48,13 @@ function presentTeam(
   const [eleven, bench] = partition(picks, pick => pick.isCounted);
   const orderedPicks = [...eleven.sort(compareByPosition), ...bench];
   return {
-    ...presentTeamScore(view, entryId),
     managerName: entry?.managerName ?? '',
     isAverage: entryId === AVERAGE_ENTRY_ID,
     projectedScore,
     playersLeft,
     players: orderedPicks.map(pick => presentPick(view, entryId, pick)),
     autoSubs,
+    ...presentTeamScore(view, entryId),
   };
 }
 
@@ -81,7 +82,6 @@ export function presentMatchup(report: MatchupReport): MatchupResponse {
   const forecast = team.picks.length > 0 ? view.forecastMatchup(matchup) : null;
   const projection = state === 'final' ? null : forecast;
   return {
-    ...presentOutcome(report),
     season: season.season,
     seasonPhase: calendar.seasonPhase,
     firstGameweek: calendar.firstGameweek,
@@ -97,5 +97,6 @@ export function presentMatchup(report: MatchupReport): MatchupResponse {
     winChance: forecast?.winChance ?? null,
     requirement: getWinRequirement(matchup),
     pendingPoints: scores.isSettled ? [] : listPendingPoints(lineups, season.rules),
+    ...presentOutcome(report),
   };
 }

@@ -121,7 +121,6 @@ export async function loadLeagueView(
   const scores = scoreLeague({ matches, lineups }, progress);
   const liveForecast = getLiveForecast(season, getSharedProgress(season, gameweek));
   return {
-    ...source,
     matches,
     lineups,
     progress,
@@ -131,5 +130,6 @@ export async function loadLeagueView(
     waiverGains: indexWaiverGains(leagueSnapshot.transactions, gameweek),
     liveForecast,
     forecastMatchup: createMatchupForecaster(liveForecast, scores),
+    ...source,
   };
 }

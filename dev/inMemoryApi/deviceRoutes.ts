@@ -1,7 +1,7 @@
 import { MAX_TEAM_COUNT } from '@domain/limits';
 import { buildProfile, type ApiState } from './apiState';
 import { presentTeamLink, presentWatchItem } from './profileRoutes';
-import { defineRoute, throwApiError, type ApiRequest } from './route';
+import { defineRoute, throwRequestError, type ApiRequest } from './route';
 
 export const DEVICE_ID = '6f1c1c2e-5d0b-4a57-9d55-0c3f6f6b1a10';
 export const SIGN_IN_CODE = '246810';
@@ -14,10 +14,10 @@ export function checkCredentials(
     return;
   }
   if (deviceSecret === null || deviceSecret !== state.deviceSecret) {
-    throwApiError(401, 'deviceUnauthorized');
+    throwRequestError(401, 'deviceUnauthorized');
   }
   if (sessionToken !== null && sessionToken !== state.session?.token) {
-    throwApiError(401, 'sessionExpired');
+    throwRequestError(401, 'sessionExpired');
   }
 }
 
@@ -66,7 +66,7 @@ export const DEVICE_ROUTES = [
 
   defineRoute<'verifyCode'>('POST /auth/verify', ({ state, body }) => {
     if (body.code !== SIGN_IN_CODE) {
-      throwApiError(401, 'codeNotValid');
+      throwRequestError(401, 'codeNotValid');
     }
     state.session = { email: body.email, token: `token-${Date.now()}` };
     return { ...state.session, ...mergeIntoAccount(state) };
@@ -75,6 +75,6 @@ export const DEVICE_ROUTES = [
   defineRoute<'deleteSession'>('DELETE /auth/session', endSession),
 
   defineRoute<'deleteAccount'>('DELETE /account', input =>
-    input.sessionToken === null ? throwApiError(401, 'sessionExpired') : endSession(input),
+    input.sessionToken === null ? throwRequestError(401, 'sessionExpired') : endSession(input),
   ),
 ];

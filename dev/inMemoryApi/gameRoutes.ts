@@ -1,4 +1,4 @@
-import { defineRoute, throwApiError } from './route';
+import { defineRoute, throwRequestError } from './route';
 
 export const GAME_ROUTES = [
   defineRoute<'searchTeams'>('GET /teams/search', ({ state, query: { q = '' } }) => {
@@ -14,7 +14,7 @@ export const GAME_ROUTES = [
       ({ team, gameweek }) =>
         team.entryId === entryId && gameweek === Number(query.gameweek ?? gameweek),
     );
-    return matchup ?? state.matchups[0] ?? throwApiError(404, 'teamNotFound');
+    return matchup ?? state.matchups[0] ?? throwRequestError(404, 'teamNotFound');
   }),
 
   defineRoute<'getTimeline'>('GET /matchup/:entryId/timeline', ({ state }) => state.timeline),
@@ -23,14 +23,14 @@ export const GAME_ROUTES = [
 
   defineRoute<'getLatestWaiverRound'>(
     'GET /waivers/:leagueId',
-    ({ state }) => state.waiverRounds[0] ?? throwApiError(404, 'leagueNotFound'),
+    ({ state }) => state.waiverRounds[0] ?? throwRequestError(404, 'leagueNotFound'),
   ),
 
   defineRoute<'getWaiverRound'>(
     'GET /waivers/:leagueId/:gameweek',
     ({ state, pathIds: [, gameweek] }) =>
       state.waiverRounds.find(round => round.gameweek === gameweek) ??
-      throwApiError(404, 'gameweekNotFound'),
+      throwRequestError(404, 'gameweekNotFound'),
   ),
 
   defineRoute<'listPlayers'>('GET /players', ({ state, query }) => ({
@@ -42,7 +42,7 @@ export const GAME_ROUTES = [
   defineRoute<'getPlayer'>(
     'GET /players/:id',
     ({ state, pathIds: [id] }) =>
-      state.players.find(player => player.id === id) ?? throwApiError(404, 'playerNotFound'),
+      state.players.find(player => player.id === id) ?? throwRequestError(404, 'playerNotFound'),
   ),
 
   defineRoute<'getSquad'>('GET /teams/:entryId/squad', ({ state }) => ({ players: state.squad })),

@@ -1,11 +1,11 @@
-import { ApiError } from '@data/api/apiError';
+import { RequestError } from '@data/api/requestError';
 import type { ErrorCode } from '@data/api/types';
 import { buildApiState, type ApiState } from './apiState';
 import { checkCredentials, DEVICE_ROUTES } from './deviceRoutes';
 import { GAME_ROUTES } from './gameRoutes';
 import { createInMemorySockets } from './inMemorySockets';
 import { PROFILE_ROUTES } from './profileRoutes';
-import { throwApiError, type ApiRequest } from './route';
+import { throwRequestError, type ApiRequest } from './route';
 
 const ROUTES = [...GAME_ROUTES, ...PROFILE_ROUTES, ...DEVICE_ROUTES];
 
@@ -37,7 +37,7 @@ function applyFault(fault: Fault, signal: AbortSignal | undefined): Promise<void
     case 'unreachable':
       throw new TypeError('Network request failed');
     case 'error':
-      return throwApiError(fault.status, fault.code);
+      return throwRequestError(fault.status, fault.code);
     case 'delay':
       return new Promise((resolve, reject) => {
         setTimeout(resolve, fault.delayMs);
@@ -49,12 +49,12 @@ function applyFault(fault: Fault, signal: AbortSignal | undefined): Promise<void
 function handleRequest(state: ApiState, request: ApiRequest): object {
   const route =
     ROUTES.find(({ pattern }) => pattern.test(request.route)) ??
-    throwApiError(404, 'routeNotFound');
+    throwRequestError(404, 'routeNotFound');
   const isGameRoute = GAME_ROUTES.includes(route);
   if (!isGameRoute) {
     checkCredentials(state, request);
   } else if (Number(request.query.season ?? state.season) !== state.season) {
-    throwApiError(410, 'seasonEnded');
+    throwRequestError(410, 'seasonEnded');
   }
   const pathIds = route.pattern.exec(request.route)?.slice(1).map(Number) ?? [];
   const updatedAt = (isGameRoute ? state.feedReadAt : null) ?? new Date().toISOString();
@@ -76,7 +76,7 @@ export function createInMemoryApi(stateOverrides?: Partial<ApiState>) {
       }
       return new Response(JSON.stringify(handleRequest(state, request)));
     } catch (error) {
-      if (!(error instanceof ApiError) || error.status === null) {
+      if (!(error instanceof RequestError) || error.status === null) {
         throw error;
       }
       const { status, code, message } = error;

@@ -3,7 +3,7 @@ import { isSameWatchItem, type WatchItem } from '@data/stores/watchlistStore';
 import { MAX_TEAM_COUNT } from '@domain/limits';
 import type { ApiState } from './apiState';
 import { MATCHDAY_TIME } from './fixtures/teams';
-import { defineRoute, throwApiError } from './route';
+import { defineRoute, throwRequestError } from './route';
 
 export function presentTeamLink(team: TeamSearchResult, currentSeason: number) {
   const isExpired = team.season !== currentSeason;
@@ -34,10 +34,10 @@ export const PROFILE_ROUTES = [
   defineRoute<'addTeamLink'>('POST /team-links', ({ state, body }) => {
     const team =
       state.teams.find(({ entryId }) => entryId === body.entryId) ??
-      throwApiError(404, 'teamNotFound');
+      throwRequestError(404, 'teamNotFound');
     const otherTeams = state.profile.teams.filter(({ entryId }) => entryId !== body.entryId);
     if (otherTeams.length >= MAX_TEAM_COUNT) {
-      throwApiError(409, 'teamLimitReached');
+      throwRequestError(409, 'teamLimitReached');
     }
     state.profile.teams = [...otherTeams, team];
     return listTeamLinks(state);
@@ -56,7 +56,7 @@ export const PROFILE_ROUTES = [
 
   defineRoute<'addWatchItem'>('POST /watchlist', ({ state, body: { leagueId, playerId } }) => {
     const player =
-      state.players.find(({ id }) => id === playerId) ?? throwApiError(404, 'playerNotFound');
+      state.players.find(({ id }) => id === playerId) ?? throwRequestError(404, 'playerNotFound');
     const ownerTeamName = player.owner?.teamName ?? null;
     const item = { leagueId, playerId, player, ownerTeamName, isLocked: player.isLocked };
     const otherItems = state.profile.watchItems.filter(other => !isSameWatchItem(other, item));

@@ -1,4 +1,4 @@
-import { ApiError } from '@data/api/apiError';
+import { RequestError } from '@data/api/requestError';
 import type { operations } from '@data/api/schema.generated';
 import type { ErrorCode } from '@data/api/types';
 import type { ApiState } from './apiState';
@@ -32,7 +32,7 @@ export interface Route {
   handle: (input: RouteInput<unknown>) => object;
 }
 
-/** `handle` is typed by the operation's schema. It throws an ApiError to send an error response. */
+/** `handle` is typed by the operation's schema. It throws a RequestError to send an error response. */
 export function defineRoute<Id extends OperationId>(
   pattern: string,
   handle: RouteHandler<Id>,
@@ -43,6 +43,6 @@ export function defineRoute<Id extends OperationId>(
   };
 }
 
-export function throwApiError(status: number, code: ErrorCode): never {
-  throw new ApiError(`Request failed with code ${code}`, status, code);
+export function throwRequestError(status: number, code: ErrorCode): never {
+  throw new RequestError(`Request failed with code ${code}`, status, code);
 }

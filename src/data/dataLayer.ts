@@ -1,7 +1,7 @@
 import type { AppServices } from '@domain/appServices';
 import type { Unsubscribe } from '@domain/pushService';
 import { createApiClient } from './api/apiClient';
-import { ApiError } from './api/apiError';
+import { RequestError } from './api/requestError';
 import { createApiQueries } from './queries/apiQueries';
 import { startCachePersistence } from './queries/cachePersistence';
 import { createFetchHealthStore } from './queries/fetchHealthStore';
@@ -33,7 +33,7 @@ export function createDataLayer(services: AppServices) {
 
   /** A failed request is expected on a phone, and the next synchronization repeats it. */
   function reportError(error: unknown): void {
-    if (!(error instanceof ApiError)) {
+    if (!(error instanceof RequestError)) {
       crashReporter.recordError(error);
     }
   }

@@ -1,5 +1,5 @@
-export const LIVE_REFRESH_INTERVAL_MS = 30_000;
-export const IDLE_REFRESH_INTERVAL_MS = 2 * 60_000;
+export const IN_PLAY_INTERVAL_MS = 30_000;
+export const IDLE_INTERVAL_MS = 2 * 60_000;
 
 interface FixtureSchedule {
   hasLiveFixture: boolean;
@@ -14,17 +14,15 @@ interface WaiverSchedule {
 /** Refreshes at `eventAt`, then at the live rate, because the feed reports an event late. */
 function getIntervalAroundEvent(eventAt: string, now: number): number {
   const remainingMs = Date.parse(eventAt) - now;
-  return remainingMs > 0
-    ? Math.min(remainingMs, IDLE_REFRESH_INTERVAL_MS)
-    : LIVE_REFRESH_INTERVAL_MS;
+  return remainingMs > 0 ? Math.min(remainingMs, IDLE_INTERVAL_MS) : IN_PLAY_INTERVAL_MS;
 }
 
 export function getMatchupRefreshInterval(schedule: FixtureSchedule, now: number): number {
   if (schedule.hasLiveFixture) {
-    return LIVE_REFRESH_INTERVAL_MS;
+    return IN_PLAY_INTERVAL_MS;
   }
   return schedule.nextKickoffAt === null
-    ? IDLE_REFRESH_INTERVAL_MS
+    ? IDLE_INTERVAL_MS
     : getIntervalAroundEvent(schedule.nextKickoffAt, now);
 }
 
@@ -33,5 +31,5 @@ export function getWaiverRefreshInterval(
   now: number,
 ): number {
   const isAwaitingResults = state === 'open' || state === 'processing';
-  return isAwaitingResults ? getIntervalAroundEvent(waiversAt, now) : IDLE_REFRESH_INTERVAL_MS;
+  return isAwaitingResults ? getIntervalAroundEvent(waiversAt, now) : IDLE_INTERVAL_MS;
 }

@@ -1,5 +1,5 @@
 import createClient, { type Client } from 'openapi-fetch';
-import { ApiError } from './apiError';
+import { RequestError } from './requestError';
 import type { paths } from './schema.generated';
 import type { ErrorResponse } from './types';
 
@@ -46,17 +46,17 @@ export function createApiClient(baseUrl: string, getCredentials: () => Credentia
   return client;
 }
 
-/** Resolves to the response body. Every failure rejects with an ApiError. */
+/** Resolves to the response body. Every failure rejects with a RequestError. */
 export async function readBody<Body>(request: Promise<ApiResult<Body>>): Promise<Body> {
   const { data, error, response } = await request.catch((cause: unknown) => {
-    throw new ApiError(`Request failed without a usable response: ${String(cause)}`);
+    throw new RequestError(`Request failed without a usable response: ${String(cause)}`);
   });
   if (!response.ok) {
     const message = error?.message ?? `Request failed with status ${response.status}`;
-    throw new ApiError(message, response.status, error?.code);
+    throw new RequestError(message, response.status, error?.code);
   }
   if (data === undefined) {
-    throw new ApiError(`Response with status ${response.status} has no body`);
+    throw new RequestError(`Response with status ${response.status} has no body`);
   }
   return data;
 }

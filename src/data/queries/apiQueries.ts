@@ -1,9 +1,9 @@
 import { queryOptions } from '@tanstack/react-query';
 import { readBody, type ApiClient } from '../api/apiClient';
+import type { DeviceRegistrar } from '../sync/deviceRegistrar';
 import { createMatchupQueries } from './matchupQueries';
 import { createPlayerQueries } from './playerQueries';
 import { createWaiverQueries } from './waiverQueries';
-import type { DeviceRegistrar } from '../sync/deviceRegistrar';
 
 const SEARCH_CACHE_TIME_MS = 60_000;
 

@@ -1,5 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
-import { getMatchupRefreshInterval, LIVE_REFRESH_INTERVAL_MS } from '@domain/refreshInterval';
+import { getMatchupRefreshInterval, IN_PLAY_INTERVAL_MS } from '@domain/refreshInterval';
 import { readBody, type ApiClient } from '../api/apiClient';
 import type { Matchup, Timeline } from '../api/types';
 import type { TeamKey } from '../stores/teamLinksStore';
@@ -32,7 +32,7 @@ export function createMatchupQueries(api: ApiClient, getCurrentTime: () => numbe
         queryKey: [...getTimelineKeyPrefix(team), { gameweek }],
         queryFn: (): Promise<Timeline> =>
           readBody(api.GET('/matchup/{entryId}/timeline', buildRequest(team, gameweek))),
-        ...createPollingOptions<Timeline>(() => LIVE_REFRESH_INTERVAL_MS),
+        ...createPollingOptions<Timeline>(() => IN_PLAY_INTERVAL_MS),
       }),
 
     getReview: (team: TeamKey, gameweek?: number) =>

@@ -1,11 +1,11 @@
 import { QueryClient, type QueryState } from '@tanstack/react-query';
-import { IDLE_REFRESH_INTERVAL_MS, LIVE_REFRESH_INTERVAL_MS } from '@domain/refreshInterval';
+import { IDLE_INTERVAL_MS, IN_PLAY_INTERVAL_MS } from '@domain/refreshInterval';
 import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
-import type { ApiError } from '../api/apiError';
+import type { RequestError } from '../api/requestError';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    defaultError: ApiError;
+    defaultError: RequestError;
     queryMeta: { persistence: 'preferred' | 'never' };
   }
 }
@@ -15,18 +15,18 @@ export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60_000;
 /** Options that refetch a resource at the interval that its latest data calls for. */
 export function createPollingOptions<Data>(getInterval: (data: Data) => number) {
   interface PolledQuery {
-    state: QueryState<Data, ApiError>;
+    state: QueryState<Data>;
   }
 
   function getDataInterval({ state }: PolledQuery): number {
-    return state.data === undefined ? IDLE_REFRESH_INTERVAL_MS : getInterval(state.data);
+    return state.data === undefined ? IDLE_INTERVAL_MS : getInterval(state.data);
   }
 
   return {
     refetchInterval: (query: PolledQuery) => {
       const { error } = query.state;
       if (error) {
-        return error.isRetryable && LIVE_REFRESH_INTERVAL_MS;
+        return error.isRetryable && IN_PLAY_INTERVAL_MS;
       }
       return getDataInterval(query);
     },
@@ -39,7 +39,7 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
-        ...createPollingOptions(() => IDLE_REFRESH_INTERVAL_MS),
+        ...createPollingOptions(() => IDLE_INTERVAL_MS),
         gcTime: CACHE_MAX_AGE_MS,
         // A failure is shown at once; `refetchInterval` makes the next attempt.
         retry: false,

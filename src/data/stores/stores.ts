@@ -2,12 +2,12 @@ import { createStore } from 'zustand';
 import type { PermissionState } from '@domain/pushService';
 import type { ErrorCode } from '../api/types';
 import { createAlertSettingsStore } from './alertSettingsStore';
+import { createCompareStore } from './compareStore';
 import { createNotificationsStore } from './notificationsStore';
 import { createPendingChangesStore, type ProfileChange } from './pendingChangesStore';
 import { createSessionStore } from './sessionStore';
 import { createTeamLinksStore } from './teamLinksStore';
 import { createWatchlistStore } from './watchlistStore';
-import { createCompareStore } from './compareStore';
 
 /** Something that happened during synchronization and that the user must be told. */
 export type SyncNotice =

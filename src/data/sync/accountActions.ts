@@ -8,7 +8,7 @@ interface Dependencies extends SyncContext {
   profileSync: ProfileSync;
 }
 
-/** Each action needs the server, and rejects with an ApiError without changing anything locally. */
+/** Each action needs the server, and rejects with a RequestError without changing anything locally. */
 export function createAccountActions({ api, stores, device, profileSync }: Dependencies) {
   function leaveAccount(path: '/auth/session' | '/account'): Promise<void> {
     return profileSync.switchProfile(async () => {

@@ -97,3 +97,12 @@ it('sends a pending change without the session token once the session has expire
 
   expect(api.state.profile.teams).toEqual([USER_TEAM, CLASSIC_TEAM]);
 });
+
+it('ends a server-side session whose token never reached the device', async () => {
+  const api = installApp();
+  api.state.session = { email: 'sam@example.com', token: 'lost-token' };
+
+  await launchDataLayer(api);
+
+  expect(api.state.session).toBeNull();
+});

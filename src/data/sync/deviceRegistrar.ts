@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { DeviceCredential, PushToken } from '@domain/pushService';
 import { readBody } from '../api/apiClient';
-import { hasErrorCode } from '../api/apiError';
+import { hasErrorCode } from '../api/requestError';
 import { selectActiveTeam } from '../stores/teamLinksStore';
 import { buildProfileUpload } from './profileChanges';
 import type { SyncContext } from './syncContext';
@@ -85,6 +85,9 @@ export function createDeviceRegistrar({ api, stores, services, reportError }: Sy
     const { accountEmail } = await readBody(api.PUT('/device', { body }));
     if (accountEmail === null) {
       endSession();
+    } else if (!stores.session.getState().account) {
+      // The response to a sign-in was lost, so the user sees this device as signed out.
+      await readBody(api.DELETE('/auth/session'));
     }
   }
 

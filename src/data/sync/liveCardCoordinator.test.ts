@@ -60,6 +60,17 @@ it('updates an Android card from the socket while the app is in the background',
   expect(liveCard?.content.teamScore).toBe(53);
 });
 
+it('catches up on an Android card after a lost connection in the background', async () => {
+  const { api, pushService, setAppState, setOnline } = await startDuringWindow();
+  await setAppState('background');
+  await setOnline(false);
+  api.state.liveCard = buildLiveCard({ teamScore: 53 });
+
+  await setOnline(true);
+
+  expect(pushService.store.getState().liveCard?.content.teamScore).toBe(53);
+});
+
 it('ends the card with its final content', async () => {
   const { pushService, receiveMessage } = await startDuringWindow();
   const finalCard = buildLiveCard({ isEnded: true, dismissAt: '2027-01-09T17:25:00.000Z' });

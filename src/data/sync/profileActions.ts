@@ -79,6 +79,7 @@ export function createProfileActions(stores: Stores, profileSync: ProfileSync) {
   }
 
   return {
+    synchronize: profileSync.synchronize,
     activateTeam,
     selectTeam,
     connectTeam,

@@ -1,6 +1,7 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { readBody } from '../api/apiClient';
-import { ApiError } from '../api/apiError';
+import { RequestError } from '../api/requestError';
 import { alertSettingsSchema } from '../stores/alertSettingsStore';
 import type { ProfileChange } from '../stores/pendingChangesStore';
 import { teamLinkSchema } from '../stores/teamLinksStore';
@@ -8,16 +9,15 @@ import { watchItemSchema } from '../stores/watchlistStore';
 import type { DeviceRegistrar } from './deviceRegistrar';
 import { sendChange } from './profileChanges';
 import type { SyncContext } from './syncContext';
-import { replaceEqualDeep } from '@tanstack/react-query';
 
 const RETRY_DELAY_MS = 30_000;
 
 /** These 4xx statuses concern the credential or the request rate, not the change itself. */
 const TRANSIENT_STATUSES = new Set<number | null>([401, 429]);
 
-function isRejection(error: unknown): error is ApiError {
+function isRejection(error: unknown): error is RequestError {
   return (
-    error instanceof ApiError &&
+    error instanceof RequestError &&
     error.code !== null &&
     !error.isRetryable &&
     !TRANSIENT_STATUSES.has(error.status)

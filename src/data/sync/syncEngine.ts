@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { PushEvent, Unsubscribe } from '@domain/pushService';
-import type { ServerMessage } from '../api/types';
+import type { Alert, ServerMessage } from '../api/types';
 import type { ApiQueries } from '../queries/apiQueries';
 import { storeMatchupUpdate } from '../queries/matchupUpdates';
 import { createAlertPresenter } from './alertPresenter';
@@ -45,12 +45,20 @@ export function createSyncEngine(dependencies: Dependencies) {
     }
   }
 
+  async function handleAlert(alert: Alert): Promise<void> {
+    await alerts.receiveAlert(alert);
+    // The stored watchlist holds each player's owner.
+    if (alert.kind === 'watchlist') {
+      await profileSync.synchronize();
+    }
+  }
+
   async function handleServerMessage(message: ServerMessage): Promise<void> {
     switch (message.type) {
       case 'matchup':
         return storeMatchupUpdate(queryClient, queries, message.matchup);
       case 'alert':
-        return alerts.receiveAlert(message.alert);
+        return handleAlert(message.alert);
       case 'liveCard':
         return liveCard.applyCard(message.card);
       case 'profileChanged':
@@ -81,10 +89,12 @@ export function createSyncEngine(dependencies: Dependencies) {
   /** Call after the stores are restored. */
   function start(): Unsubscribe {
     const unsubscribeFromRuntime = stores.runtime.subscribe((current, previous) => {
-      if (!current.isForeground) {
-        profileSync.cancelRetry();
-      } else if (!previous.isForeground || (current.isOnline && !previous.isOnline)) {
+      const hasEnteredForeground = current.isForeground && !previous.isForeground;
+      const hasReconnected = current.isOnline && !previous.isOnline;
+      if (hasEnteredForeground || hasReconnected) {
         resumeSync();
+      } else if (!current.isForeground) {
+        profileSync.cancelRetry();
       }
     });
     if (stores.runtime.getState().isForeground) {

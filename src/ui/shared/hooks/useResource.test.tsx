@@ -1,9 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { renderHook } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
 import { buildMatchup, buildMatchupTeam } from '../../../../dev/inMemoryApi/fixtures/matchup';
 import { MATCHDAY_TIME, USER_TEAM } from '../../../../dev/inMemoryApi/fixtures/teams';
 import type { Fault } from '../../../../dev/inMemoryApi/inMemoryApi';
+import { openTab, renderApp } from '../../../../tests/support/renderApp';
+import { renderDataHook } from '../../../../tests/support/renderDataHook';
 import {
   installApp,
   launchDataLayer,
@@ -11,7 +10,6 @@ import {
   stopDataLayer,
 } from '../../../../tests/support/testDevice';
 import { advanceTime, flushUpdates, MINUTE_MS, SECOND_MS } from '../../../../tests/support/time';
-import { DataLayerProvider } from './DataLayerProvider';
 import { useResource } from './useResource';
 
 const SERVER_ERROR: Fault = { type: 'error', status: 500, code: 'internalError' };
@@ -20,13 +18,9 @@ const SLOW_RESPONSE: Fault = { type: 'delay', delayMs: 5 * SECOND_MS };
 async function renderMatchupResource(api = installApp(), options?: LaunchOptions) {
   const device = await launchDataLayer(api, options);
   const { dataLayer } = device;
-  const hook = renderHook(() => useResource(dataLayer.queries.getMatchup(USER_TEAM)), {
-    wrapper: ({ children }: { children: ReactNode }) => (
-      <DataLayerProvider dataLayer={dataLayer}>
-        <NavigationContainer>{children}</NavigationContainer>
-      </DataLayerProvider>
-    ),
-  });
+  const hook = renderDataHook(dataLayer, () =>
+    useResource(dataLayer.queries.getMatchup(USER_TEAM)),
+  );
   await flushUpdates();
   return { ...device, ...hook, getRequestCount: () => api.getRequests('GET /matchup/101').length };
 }
@@ -149,6 +143,16 @@ describe('refetching', () => {
     await setAppState('active');
 
     expect(getRequestCount()).toBe(2);
+  });
+
+  it('stops while another tab is open and happens once on return', async () => {
+    const { api } = await renderApp();
+    await openTab('Alerts');
+    await advanceTime(MINUTE_MS);
+
+    await openTab('Matchup');
+
+    expect(api.getRequests('GET /matchup/101')).toHaveLength(2);
   });
 
   it('stops after a 4xx', async () => {

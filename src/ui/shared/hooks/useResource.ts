@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { hashKey, useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import type { ApiError } from '@data/api/apiError';
+import type { RequestError } from '@data/api/requestError';
 import { getFreshnessStatus, type Freshness } from '@domain/freshness';
 import { useDataLayer } from './useDataLayer';
 import { useIsOnline } from './useIsOnline';
@@ -10,7 +10,7 @@ import { useIsOnline } from './useIsOnline';
 type ResourceState<Data> =
   | { status: 'loading' }
   | { status: 'offline' }
-  | { status: 'error'; error: ApiError }
+  | { status: 'error'; error: RequestError }
   | { status: 'ready'; data: Data; freshness: Freshness };
 
 export type Resource<Data> = ResourceState<Data> & {
@@ -19,14 +19,36 @@ export type Resource<Data> = ResourceState<Data> & {
   isRefreshing: boolean;
 };
 
+/** A hidden screen stays mounted. It still receives data, because it can be visible under a sheet. */
+const UNFOCUSED_OPTIONS = {
+  refetchInterval: false,
+  refetchOnReconnect: false,
+  refetchOnWindowFocus: false,
+} as const;
+
+function useScreenQuery<Data, Key extends QueryKey>(
+  options: UseQueryOptions<Data, RequestError, Data, Key>,
+) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const query = useQuery(isFocused ? options : { ...options, ...UNFOCUSED_OPTIONS });
+  const { refetch } = query;
+
+  useEffect(
+    () => navigation.addListener('focus', () => void refetch({ cancelRefetch: false })),
+    [navigation, refetch],
+  );
+
+  return query;
+}
+
 /** Loads a query, and keeps it current while the calling screen is focused. */
 export function useResource<Data extends { updatedAt: string }, Key extends QueryKey>(
-  options: UseQueryOptions<Data, ApiError, Data, Key>,
+  options: UseQueryOptions<Data, RequestError, Data, Key>,
 ): Resource<Data> {
   const { fetchHealth } = useDataLayer();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
-  const { data, error, isStale, refetch } = useQuery({ ...options, subscribed: isFocused });
+  const { data, error, isStale, refetch } = useScreenQuery(options);
   const queryHash = hashKey(options.queryKey);
   const isDelayed = useStore(fetchHealth, health => health[queryHash]?.isDelayed ?? false);
   const [isRefreshing, setIsRefreshing] = useState(false);

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import type { ApiError } from '@data/api/apiError';
+import type { RequestError } from '@data/api/requestError';
 import { Notice } from '@ui/shared/components/feedback/Notice';
 
 const EXPLAINED_CODES = ['rateLimited', 'mailUnavailable', 'sessionExpired'] as const;
 
-export function AccountErrorNotice({ error }: { error: ApiError }) {
+export function AccountErrorNotice({ error }: { error: RequestError }) {
   const { t } = useTranslation(['account', 'common']);
   const code = EXPLAINED_CODES.find(explainedCode => explainedCode === error.code);
   const fallbackKey = error.isRetryable

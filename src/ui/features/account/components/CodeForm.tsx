@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ApiError } from '@data/api/apiError';
+import type { RequestError } from '@data/api/requestError';
 import { SIGN_IN_CODE_LENGTH, extractCodeDigits } from '@domain/signInInput';
 import { Button } from '@ui/shared/components/controls/Button';
 import { TextField } from '@ui/shared/components/controls/TextField';
@@ -12,7 +12,7 @@ import { ResendControl } from './ResendControl';
 
 interface CodeFormProps {
   sentCode: SentCode;
-  error: ApiError | null;
+  error: RequestError | null;
   isPending: boolean;
   onSubmit: (code: string) => void;
   onResend: () => void;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ApiError } from '@data/api/apiError';
+import type { RequestError } from '@data/api/requestError';
 import { parseEmail } from '@domain/signInInput';
 import { Button } from '@ui/shared/components/controls/Button';
 import { TextField } from '@ui/shared/components/controls/TextField';
@@ -9,7 +9,7 @@ import { FormIntroduction } from './FormIntroduction';
 
 interface EmailFormProps {
   text: string;
-  error: ApiError | null;
+  error: RequestError | null;
   isPending: boolean;
   onChangeText: (text: string) => void;
   onSubmit: (email: string) => void;

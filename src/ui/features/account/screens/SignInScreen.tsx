@@ -19,14 +19,14 @@ export function SignInScreen({ navigation }: StackRouteProps<'SignIn'>) {
     useSignInFlow(finishSignIn);
 
   function finishSignIn(email: string) {
-    showToast({ message: t('signedIn', { email }) });
-    // The navigator has already removed this screen if the account brought the first team.
-    if (!navigation.isFocused()) {
+    const hasOverflow = stores.session.getState().overflowTeamLinks.length > 0;
+    if (hasOverflow && navigation.isFocused()) {
+      navigation.replace('TeamChoice');
       return;
     }
-    if (stores.session.getState().overflowTeamLinks.length > 0) {
-      navigation.replace('TeamChoice');
-    } else {
+    showToast({ message: t('signedIn', { email }) });
+    // The navigator has already removed this screen if the account brought the first team.
+    if (navigation.isFocused()) {
       navigation.goBack();
     }
   }

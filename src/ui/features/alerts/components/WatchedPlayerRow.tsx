@@ -5,16 +5,15 @@ import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
 import { PlayerBadges } from '@ui/shared/components/football/PlayerBadges';
 import { ListRow } from '@ui/shared/components/layout/ListRow';
 import { describePlayer } from '@ui/shared/format/players';
-import { joinDetails, joinPhrases } from '@ui/shared/format/text';
+import { joinPhrases } from '@ui/shared/format/text';
 
 interface WatchedPlayerRowProps {
   item: WatchItem;
-  leagueName?: string;
   onOpen: () => void;
   onRemove: () => void;
 }
 
-export function WatchedPlayerRow({ item, leagueName, onOpen, onRemove }: WatchedPlayerRowProps) {
+export function WatchedPlayerRow({ item, onOpen, onRemove }: WatchedPlayerRowProps) {
   const { t } = useTranslation('alerts');
   const { player, ownerTeamName, isLocked } = item;
   const availability = isLocked ? t('watchlist.locked') : t('watchlist.freeAgent');
@@ -25,8 +24,8 @@ export function WatchedPlayerRow({ item, leagueName, onOpen, onRemove }: Watched
     <ListRow
       title={player.name}
       titleTrailing={<PlayerBadges player={player} />}
-      subtitle={joinDetails(ownership, leagueName)}
-      aria-label={joinPhrases(describePlayer(player), ownership, leagueName)}
+      subtitle={ownership}
+      aria-label={joinPhrases(describePlayer(player), ownership)}
       leading={<ClubShirt clubShortName={player.clubShortName} size={32} />}
       onPress={onOpen}
       action={

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { TeamLink } from '@data/stores/teamLinksStore';
 import type { WatchItem } from '@data/stores/watchlistStore';
 import { Glyph } from '@ui/shared/components/display/Glyph';
@@ -9,23 +8,17 @@ import { useToast } from '@ui/shared/components/feedback/Toast';
 import { ListCard } from '@ui/shared/components/layout/Card';
 import { ListRow } from '@ui/shared/components/layout/ListRow';
 import { TitledSection } from '@ui/shared/components/layout/TitledSection';
-import { useActiveTeam } from '@ui/shared/hooks/useActiveTeam';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
-import { useTeamLinks } from '@ui/shared/hooks/useTeamLinks';
+import { useWatchlistByLeague } from '../hooks/useWatchlistByLeague';
 import { WatchedPlayerRow } from './WatchedPlayerRow';
 
 export function WatchlistSection() {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
   const showToast = useToast();
-  const { stores, profile } = useDataLayer();
-  // The active team comes first, so that opening a player of its league does not switch teams.
-  const teams = [useActiveTeam(), ...useTeamLinks()];
-  const hasSeveralLeagues = new Set(teams.map(team => team.leagueId)).size > 1;
-  const rows = useStore(stores.watchlist, state => state.items).flatMap(item => {
-    const team = teams.find(({ leagueId }) => leagueId === item.leagueId);
-    return team ? [{ item, team }] : [];
-  });
+  const { profile } = useDataLayer();
+  const leagues = useWatchlistByLeague();
+  const watchedLeagues = leagues.filter(({ items }) => items.length > 0);
 
   function openPlayer(item: WatchItem, team: TeamLink) {
     profile.activateTeam(team);
@@ -45,8 +38,8 @@ export function WatchlistSection() {
 
   return (
     <TitledSection title={t('watchlist.title')}>
-      <ListCard>
-        {rows.length === 0 && (
+      {watchedLeagues.length === 0 && (
+        <ListCard>
           <ListRow
             title={t('watchlist.emptyTitle')}
             subtitle={t('watchlist.emptyMessage')}
@@ -54,17 +47,20 @@ export function WatchlistSection() {
             trailing={<Glyph name="chevron-right" />}
             onPress={() => navigation.navigate('Tabs', { screen: 'FreeAgents' })}
           />
-        )}
-        {rows.map(({ item, team }) => (
-          <WatchedPlayerRow
-            key={`${item.leagueId}:${item.playerId}`}
-            item={item}
-            leagueName={hasSeveralLeagues ? team.leagueName : undefined}
-            onOpen={() => openPlayer(item, team)}
-            onRemove={() => removePlayer(item, team)}
-          />
-        ))}
-      </ListCard>
+        </ListCard>
+      )}
+      {watchedLeagues.map(({ team, items }) => (
+        <ListCard key={team.leagueId} title={leagues.length > 1 ? team.leagueName : undefined}>
+          {items.map(item => (
+            <WatchedPlayerRow
+              key={item.playerId}
+              item={item}
+              onOpen={() => openPlayer(item, team)}
+              onRemove={() => removePlayer(item, team)}
+            />
+          ))}
+        </ListCard>
+      ))}
     </TitledSection>
   );
 }

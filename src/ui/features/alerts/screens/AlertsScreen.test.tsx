@@ -107,6 +107,15 @@ describe('watchlist', () => {
     expect(screen.getByRole('button', { name: `Okonkwo, ${expected}` })).toBeOnTheScreen();
   });
 
+  it('shows the new owner when a watchlist alert arrives', async () => {
+    const { api, receiveMessage } = await openAlertsTab({ watchItems: [buildWatchItem()] });
+    api.state.profile.watchItems = [buildWatchItem({ ownerTeamName: 'Kestrel Athletic' })];
+
+    await receiveMessage({ type: 'alert', alert: buildAlert({ kind: 'watchlist' }) });
+
+    expect(screen.getByText('Owned by Kestrel Athletic')).toBeOnTheScreen();
+  });
+
   it('removes a player', async () => {
     const { api } = await openAlertsTab({ watchItems: [buildWatchItem()] });
 

@@ -29,6 +29,12 @@ it("precedes the system's permission dialog after the first connection", async (
   expect(pushService.store.getState().calls).not.toContain('requestPermission');
 });
 
+it('does not stop the matchup behind it from loading', async () => {
+  await connectFirstTeam();
+
+  expect(screen.getByText('Harbour 1', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it('requests the permission when accepted', async () => {
   const { pushService } = await connectFirstTeam();
 

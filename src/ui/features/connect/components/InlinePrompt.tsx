@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonAction } from '@ui/shared/components/controls/Button';
 import { Typography } from '@ui/shared/components/display/Typography';
+import { TEXT_STYLES } from '@ui/shared/theme/tokens';
 
 /** A short sentence followed by a link-style button. */
 export function InlinePrompt({ text, ...action }: ButtonAction & { text: string }) {
   return (
     <View style={styles.prompt}>
-      <Typography variant="bodySmall" color="textSecondary" align="center">
+      <Typography color="textSecondary" align="center" style={styles.text}>
         {text}
       </Typography>
       <Button variant="link" {...action} />
@@ -21,4 +22,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // The line height of the button's label, so that both share a baseline.
+  text: { lineHeight: TEXT_STYLES.label.lineHeight },
 });

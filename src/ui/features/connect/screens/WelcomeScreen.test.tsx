@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { USER_TEAM } from '../../../../../dev/inMemoryApi/fixtures/teams';
 import { enterText, pressButton, renderApp } from '../../../../../tests/support/renderApp';
-import { advanceTime, SECOND_MS } from '../../../../../tests/support/time';
+import { advanceTime, flushUpdates, SECOND_MS } from '../../../../../tests/support/time';
 
 const FIELD = 'Team name';
 const INDEX_HINT = /A team or league link always works/;
@@ -106,4 +107,12 @@ it('repeats a failed search on request', async () => {
   await pressButton('Try again');
 
   expect(screen.getByRole('button', { name: /Harbour Rovers/ })).toBeOnTheScreen();
+});
+
+it('hides the headline while the keyboard is open', async () => {
+  await renderApp({ teams: [] });
+
+  await flushUpdates(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(screen.queryByText(/Your draft league/)).toBeNull();
 });

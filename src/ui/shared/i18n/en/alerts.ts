@@ -47,7 +47,7 @@ export const alerts = {
     seeAll: 'See all',
     silent: 'Quiet hours',
     emptyTitle: 'No alerts yet',
-    emptyMessage: 'Goals, injuries and waiver news will be listed here.',
+    emptyMessage: 'Goals, injuries and waiver news appear here.',
     emptyAction: 'Choose your alerts',
   },
   about:

@@ -12,7 +12,7 @@ export const connect = {
   },
   offlineMessage: 'Reconnect to search for your team.',
   noResult: 'No team found, check spelling',
-  indexHint: "We're still listing every league. A team or league link always works.",
+  indexHint: "Some leagues aren't searchable by name yet. A team or league link always works.",
   connected: 'Connected',
   limit: {
     message: 'You have {{maxCount}} teams already. Remove one first.',
@@ -24,7 +24,7 @@ export const connect = {
     title: 'Find your team link',
     open: "Open your team's Points page on the Draft website.",
     copy: "Copy the page's address.",
-    paste: 'Paste it above. A league link or an id works too.',
+    paste: 'Paste it above. League links and ids work too.',
   },
   benefits: {
     scores: {

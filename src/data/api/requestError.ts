@@ -1,7 +1,7 @@
 import type { ErrorCode } from './types';
 
 /** A failed API request. `status` is null when no usable response arrived. */
-export class ApiError extends Error {
+export class RequestError extends Error {
   constructor(
     message: string,
     readonly status: number | null = null,
@@ -17,5 +17,5 @@ export class ApiError extends Error {
 }
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
-  return error instanceof ApiError && error.code === code;
+  return error instanceof RequestError && error.code === code;
 }

@@ -11,6 +11,7 @@ import { createExpressApp } from './http/expressApp.js';
 import { createMetricsApp } from './http/metricsApp.js';
 import { createHealthRoutes } from './http/routes/healthRoutes.js';
 import { createJobRunner, JOB_POOL_SIZE } from './jobs/jobRunner.js';
+import { createAlertModule } from './modules/alertModule.js';
 import { createDeliveryModule } from './modules/deliveryModule.js';
 import { createDeviceModule } from './modules/deviceModule.js';
 import { createGameModule } from './modules/gameModule.js';
@@ -47,6 +48,7 @@ export function createServer(config: Config, adapters: ServerAdapters) {
   const matchups = createMatchupModule({ game });
   const market = createMarketModule({ game });
   const devices = createDeviceModule({ infrastructure, game });
+  const alerts = createAlertModule({ infrastructure, game, devices });
   const delivery = createDeliveryModule({
     infrastructure,
     game,
@@ -55,7 +57,8 @@ export function createServer(config: Config, adapters: ServerAdapters) {
     pushSender,
     httpServer,
   });
-  const modules: ServerModule[] = [game, matchups, market, devices, delivery];
+  // In pipeline order: one run of every job takes a feed change to the devices.
+  const modules: ServerModule[] = [game, matchups, market, devices, alerts, delivery];
 
   const healthRoutes = createHealthRoutes(
     createHealthService(infrastructure.database, game.seasonReader),

@@ -1,0 +1,1 @@
+ALTER TABLE "leagues" ADD COLUMN "read_season_version" integer DEFAULT 0 NOT NULL;

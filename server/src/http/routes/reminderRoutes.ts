@@ -1,0 +1,26 @@
+import type { Clock } from '../../domain/clock.js';
+import type { Device } from '../../domain/devices/device.js';
+import type { UpcomingReminder } from '../../services/alerts/upcomingReminders.js';
+import type { DeviceService } from '../../services/devices/deviceService.js';
+import { listRemindersContract } from '../contracts/reminders.js';
+import { readCredentials } from '../credentials.js';
+import { createRoute, type Route } from '../route.js';
+
+interface Dependencies {
+  clock: Clock;
+  deviceService: DeviceService;
+  listReminders: (device: Device) => Promise<UpcomingReminder[]>;
+}
+
+export function createReminderRoutes({
+  clock,
+  deviceService,
+  listReminders,
+}: Dependencies): Route[] {
+  return [
+    createRoute(listRemindersContract, async ({ request }) => {
+      const device = await deviceService.authenticateDevice(readCredentials(request));
+      return { updatedAt: clock.now().toISOString(), reminders: await listReminders(device) };
+    }),
+  ];
+}

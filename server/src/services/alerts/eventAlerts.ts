@@ -1,0 +1,78 @@
+import { chunk } from 'es-toolkit';
+import {
+  listPendingFeedEvents,
+  markFeedEventsProcessed,
+  saveFeedEventCursor,
+} from '../../db/feedEventRepository.js';
+import type { StoredFeedEvent } from '../../domain/feedEvents.js';
+import { getElapsedMs } from '../../domain/ingestion/cadence.js';
+import type { SeasonSnapshot } from '../../domain/season.js';
+import { planEventAlerts } from './eventPlans.js';
+import { LEAGUE_BATCH_SIZE, raiseBatchAlerts, type AlertContext } from './fanOut.js';
+import { createLiveUpdateReader } from './liveUpdateReader.js';
+
+/** The waivers alert without details is last, because it has the key of the one with them. */
+const EVENT_TYPES_BY_PRIORITY = [
+  ['liveUpdated'],
+  ['availabilityChanged', 'leagueWaiversRead', 'ownershipChanged', 'leagueSettled'],
+  ['waiversProcessed'],
+] as const;
+/** After each page, newer events of a higher priority overtake the remaining ones. */
+const EVENT_PAGE_SIZE = 20;
+/** How long the waivers alert waits for a league's claims before it is sent without them. */
+const WAIVER_DETAILS_TIMEOUT_MS = 90_000;
+
+/** Returns a function that turns the pending feed events into alerts. */
+export function createEventAlertRaiser(context: AlertContext) {
+  const { database, clock, fanOutReader } = context;
+  const readLiveUpdate = createLiveUpdateReader(database);
+
+  function isDue({ event, observedAt }: StoredFeedEvent): boolean {
+    return (
+      event.type !== 'waiversProcessed' ||
+      getElapsedMs(observedAt, clock.now()) >= WAIVER_DETAILS_TIMEOUT_MS
+    );
+  }
+
+  async function listDueEvents(): Promise<StoredFeedEvent[]> {
+    for (const types of EVENT_TYPES_BY_PRIORITY) {
+      const events = await listPendingFeedEvents(database, types, EVENT_PAGE_SIZE);
+      if (events.some(isDue)) {
+        return events.filter(isDue);
+      }
+    }
+    return [];
+  }
+
+  /** An interrupted event stays pending, and resumes after its last completed batch. */
+  async function handleEvent(stored: StoredFeedEvent, season: SeasonSnapshot, signal: AbortSignal) {
+    const plan =
+      stored.season === season.season &&
+      (await planEventAlerts({ database, readLiveUpdate, season, stored }));
+    if (plan) {
+      const trigger = { season: stored.season, occurredAtMs: Date.parse(stored.observedAt) };
+      const remainingIds = plan.leagueIds.filter(id => id > stored.resumeAfterLeagueId);
+      for (const leagueIds of chunk(remainingIds, LEAGUE_BATCH_SIZE)) {
+        if (signal.aborted) {
+          return;
+        }
+        await raiseBatchAlerts(context, { ...plan, trigger }, leagueIds);
+        await saveFeedEventCursor(database, stored.id, Math.max(...leagueIds));
+      }
+    }
+    await markFeedEventsProcessed(database, [stored.id], clock.now());
+  }
+
+  return async function raiseEventAlerts(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted) {
+      const events = await listDueEvents();
+      if (events.length === 0) {
+        return;
+      }
+      const { snapshot } = await fanOutReader.getLatestSeason();
+      for (const stored of events) {
+        await handleEvent(stored, snapshot, signal);
+      }
+    }
+  };
+}

@@ -1,0 +1,116 @@
+import { groupBy, memoize } from 'es-toolkit';
+import type { Logger } from 'pino';
+import type { Database } from '../../db/database.js';
+import { filterLoggedKeys, listFollowers, listSquadMoves } from '../../db/fanOutRepository.js';
+import {
+  addressAlerts,
+  type AlertCandidate,
+  type AlertTrigger,
+  type OutgoingAlert,
+} from '../../domain/alerts/addressing.js';
+import type { AlertDetector, AlertLeague, SquadMoves } from '../../domain/alerts/detector.js';
+import type { Clock } from '../../domain/clock.js';
+import { recordAlerts } from '../delivery/alertLog.js';
+import type { FanOutReader } from '../game/gameReader.js';
+
+/** Small enough that the first alerts leave at once and no batch blocks the event loop for long. */
+export const LEAGUE_BATCH_SIZE = 100;
+
+const UNKNOWN_MOVES: SquadMoves = { transactions: null, trades: [] };
+
+export interface AlertContext {
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  fanOutReader: FanOutReader;
+}
+
+/** How one feed event or reminder becomes alerts. */
+export interface FanOutPlan {
+  trigger: AlertTrigger;
+  detectAlerts: AlertDetector;
+  /** The gameweek whose lineups and matches `detectAlerts` reads, if any. */
+  lineupGameweek?: number;
+  /** The gameweek whose transactions and trades `detectAlerts` reads, if any. */
+  movesGameweek?: number;
+  /** Without it, an alert goes to every follower of its team. */
+  isRecipient?: (candidate: AlertCandidate) => boolean;
+}
+
+async function loadLeagues(
+  { database, fanOutReader }: AlertContext,
+  { trigger, lineupGameweek = 0, movesGameweek }: FanOutPlan,
+  leagueIds: readonly number[],
+): Promise<AlertLeague[]> {
+  const leagues = await fanOutReader.listLeagueGameweeks(leagueIds, lineupGameweek);
+  const movesByLeagueId =
+    movesGameweek === undefined
+      ? undefined
+      : await listSquadMoves(
+          database,
+          { season: trigger.season, gameweek: movesGameweek },
+          leagueIds,
+        );
+  return leagues.map(league => ({
+    ...league,
+    moves: movesByLeagueId?.get(league.league.id) ?? UNKNOWN_MOVES,
+  }));
+}
+
+async function listCandidates(
+  context: AlertContext,
+  plan: FanOutPlan,
+  leagueIds: readonly number[],
+): Promise<AlertCandidate[]> {
+  const [leagues, followers] = await Promise.all([
+    loadLeagues(context, plan, leagueIds),
+    listFollowers(context.database, plan.trigger.season, leagueIds),
+  ]);
+  const followersByLeagueId = groupBy(followers, follower => follower.leagueId);
+
+  return leagues.flatMap(league => {
+    const leagueId = league.league.id;
+    try {
+      const listTeamAlerts = memoize(plan.detectAlerts(league));
+      return (followersByLeagueId[leagueId] ?? []).flatMap(follower =>
+        listTeamAlerts(follower.entryId).map(alert => ({ follower, alert })),
+      );
+    } catch (error) {
+      context.logger.error({ err: error, leagueId }, 'Alert detection failed for a league');
+      return [];
+    }
+  });
+}
+
+async function removeOrphanedCorrections(database: Database, alerts: OutgoingAlert[]) {
+  const originals = alerts.flatMap(({ deviceId, originalKey }) =>
+    originalKey === undefined ? [] : { deviceId, dedupeKey: originalKey },
+  );
+  if (originals.length === 0) {
+    return alerts;
+  }
+  const logged = await filterLoggedKeys(database, originals);
+  const loggedKeys = new Set(logged.map(({ deviceId, dedupeKey }) => `${deviceId}:${dedupeKey}`));
+  return alerts.filter(
+    ({ deviceId, originalKey }) =>
+      originalKey === undefined || loggedKeys.has(`${deviceId}:${originalKey}`),
+  );
+}
+
+/** Records the plan's alerts for the followers of `leagueIds`. Repeating a batch adds nothing. */
+export async function raiseBatchAlerts(
+  context: AlertContext,
+  plan: FanOutPlan,
+  leagueIds: readonly number[],
+): Promise<void> {
+  const { database, clock } = context;
+  const candidates = await listCandidates(context, plan, leagueIds);
+  const recipients = plan.isRecipient ? candidates.filter(plan.isRecipient) : candidates;
+  const alerts = await removeOrphanedCorrections(
+    database,
+    addressAlerts(recipients, plan.trigger, clock.now()),
+  );
+  if (alerts.length > 0) {
+    await recordAlerts(database, alerts, clock.now());
+  }
+}

@@ -5,7 +5,7 @@ import { indexByEntryId } from '../domain/ingestion/lineups.js';
 import type { LeagueGameweek, LeagueMatch, Lineup, Ownership } from '../domain/league.js';
 import type { Database } from './database.js';
 import { defineTopic } from './notifications.js';
-import { leagues, lineups } from './schema/leagues.js';
+import { leagues, leagueVersions, lineups } from './schema/leagues.js';
 
 export interface LeagueKey {
   season: number;
@@ -37,6 +37,10 @@ function toSquads({ ownerByPlayerId }: Ownership): LeagueRow['squads'] {
   ]);
 }
 
+function toReadColumns({ readAt, readPhaseKey, readSeasonVersion }: StoredLeague) {
+  return { readAt: new Date(readAt), readPhaseKey, readSeasonVersion };
+}
+
 function toStoredLeague(row: LeagueRow): StoredLeague {
   const matches = Object.values(row.matchesByGameweek).flat();
   const owners = row.squads.flatMap(([entryId, playerIds]) =>
@@ -45,6 +49,7 @@ function toStoredLeague(row: LeagueRow): StoredLeague {
   return {
     readAt: row.readAt.toISOString(),
     readPhaseKey: row.readPhaseKey,
+    readSeasonVersion: row.readSeasonVersion,
     snapshot: {
       season: row.season,
       version: row.version,
@@ -74,7 +79,9 @@ export async function findLeague(database: Database, key: LeagueKey) {
 
 /** Allocates the league's next version and announces it to every process on commit. */
 export async function announceNextVersion(transaction: Database, key: LeagueKey): Promise<number> {
-  const { rows } = await transaction.execute(sql`select nextval('league_versions') as version`);
+  const { rows } = await transaction.execute(
+    sql`select nextval(${leagueVersions.seqName}) as version`,
+  );
   const version = Number(rows[0]?.version);
   await leagueChangedTopic.publish(transaction, { ...key, version });
   return version;
@@ -86,8 +93,7 @@ export async function saveLeague(database: Database, stored: StoredLeague): Prom
   const row = {
     ...columns,
     leagueId: league.id,
-    readAt: new Date(stored.readAt),
-    readPhaseKey: stored.readPhaseKey,
+    ...toReadColumns(stored),
     summary,
     squads: toSquads(ownership),
     lockedPlayerIds: [...ownership.lockedPlayerIds],
@@ -104,12 +110,9 @@ export async function saveLeague(database: Database, stored: StoredLeague): Prom
 export async function saveLeagueRead(
   database: Database,
   key: LeagueKey,
-  { readAt, readPhaseKey }: StoredLeague,
+  stored: StoredLeague,
 ): Promise<void> {
-  await database
-    .update(leagues)
-    .set({ readAt: new Date(readAt), readPhaseKey })
-    .where(matchLeague(key));
+  await database.update(leagues).set(toReadColumns(stored)).where(matchLeague(key));
 }
 
 export function listLeagueVersions(

@@ -30,6 +30,7 @@ export const leagues = pgTable(
     version: bigint({ mode: 'number' }).notNull(),
     readAt: timestamp({ withTimezone: true }).notNull(),
     readPhaseKey: text().notNull(),
+    readSeasonVersion: integer().notNull().default(0),
     standingsGameweek: integer(),
     settledGameweek: integer(),
     processedWaiverGameweek: integer(),

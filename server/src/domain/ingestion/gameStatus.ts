@@ -9,7 +9,7 @@ export interface GameReport extends Omit<GameStatus, 'waiverPhase'> {
   isWaiverFlagSet: boolean;
 }
 
-export interface ResolvedStatus {
+interface ResolvedStatus {
   status: GameStatus;
   isWaiverFlagStale: boolean;
 }

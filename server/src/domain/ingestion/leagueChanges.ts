@@ -7,7 +7,7 @@ import { getGamePhase, getPreviousGameweek, type StoredLeague } from './leagueFr
 
 const EMPTY_OWNERSHIP: Ownership = { ownerByPlayerId: new Map(), lockedPlayerIds: new Set() };
 
-export type LeagueContent = Omit<LeagueSnapshot, 'version'>;
+type LeagueContent = Omit<LeagueSnapshot, 'version'>;
 
 /** One read of a league's endpoints. Null stands for 404. */
 export interface LeagueResponses {

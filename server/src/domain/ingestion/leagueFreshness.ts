@@ -3,7 +3,7 @@ import type { IsoInstant, SeasonSnapshot } from '../season.js';
 import { getElapsedMs, type Cadence } from './cadence.js';
 
 /** The points in the week at which every league changes: deadline, settlement and waivers. */
-export type GamePhase = Pick<
+type GamePhase = Pick<
   LeagueSnapshot,
   'standingsGameweek' | 'settledGameweek' | 'processedWaiverGameweek'
 >;
@@ -13,6 +13,7 @@ export interface StoredLeague {
   readAt: IsoInstant;
   /** The game's phase at `readAt`. The snapshot's own phase lags it if a response did. */
   readPhaseKey: string;
+  readSeasonVersion: number;
 }
 
 export function getPreviousGameweek(gameweek: number | null): number | null {
@@ -43,15 +44,21 @@ export function isInCurrentPhase(league: LeagueSnapshot, season: SeasonSnapshot)
   return formatPhaseKey(league) === getPhaseKey(season);
 }
 
+/** True if `season` is a snapshot from before the phase in which another process read the league. */
+export function isFromLaterPhase(stored: StoredLeague, season: SeasonSnapshot): boolean {
+  return stored.readSeasonVersion > season.version && stored.readPhaseKey !== getPhaseKey(season);
+}
+
 /** An `outdated` league has changed for certain; an `expired` one only may have. */
 export function getLeagueFreshness(
-  { snapshot, readAt, readPhaseKey }: StoredLeague,
+  stored: StoredLeague,
   season: SeasonSnapshot,
   cadence: Cadence,
   now: Date,
 ): 'fresh' | 'expired' | 'outdated' {
+  const { snapshot, readAt, readPhaseKey } = stored;
   if (readPhaseKey !== getPhaseKey(season)) {
-    return 'outdated';
+    return isFromLaterPhase(stored, season) ? 'fresh' : 'outdated';
   }
   const ageMs = getElapsedMs(readAt, now);
   if (!isInCurrentPhase(snapshot, season) && ageMs >= cadence.incompleteLeagueMaxAgeMs) {

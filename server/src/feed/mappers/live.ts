@@ -78,13 +78,14 @@ function mapPerformance(
 }
 
 function mapPlayerGameweek(
-  player: Pick<PlayerGameweek, 'playerId' | 'clubId'>,
+  { playerId, clubId }: Pick<PlayerGameweek, 'playerId' | 'clubId'>,
   { explain, stats }: FeedLiveElement,
   playerFixtureStats: FixtureStat[],
 ): PlayerGameweek {
   const fixtures = explain.map(item => mapPerformance(item, playerFixtureStats));
   return {
-    ...player,
+    playerId,
+    clubId,
     minutes: sumBy(fixtures, fixture => fixture.minutes),
     points: sumBy(fixtures, fixture => fixture.points),
     fixtures,

@@ -26,7 +26,7 @@ export function createLeagueReader(
 ): LeagueReader {
   const { database, clock, cadence } = context;
   const mergeFirstLoads = createSingleFlight<LeagueSnapshot>();
-  const mergeLineupLoads = createSingleFlight<void>();
+  const mergeLineupLoads = createSingleFlight<unknown>();
   const outdatedRefreshes = createBackgroundRefreshes(context, Infinity);
   // Nothing is known to have changed in an expired league, so under load its refresh is skipped.
   const expiryRefreshes = createBackgroundRefreshes(context, MAX_CONCURRENT_EXPIRY_REFRESHES);

@@ -21,7 +21,11 @@ import {
   shouldDiscardLeague,
   type LeagueResponses,
 } from '../../domain/ingestion/leagueChanges.js';
-import { getPhaseKey, type StoredLeague } from '../../domain/ingestion/leagueFreshness.js';
+import {
+  getPhaseKey,
+  isFromLaterPhase,
+  type StoredLeague,
+} from '../../domain/ingestion/leagueFreshness.js';
 import {
   hasJustSettled,
   indexByEntryId,
@@ -35,7 +39,7 @@ import type { LeagueCache } from './leagueCache.js';
 export type LeagueStore = ReturnType<typeof createLeagueStore>;
 
 /** The lineups of one league and gameweek. */
-export interface LineupSet {
+interface LineupSet {
   leagueId: number;
   gameweek: number;
   lineups: Lineup[];
@@ -62,6 +66,9 @@ export function createLeagueStore({ database, clock }: IngestionContext, cache: 
   ): Promise<StoredLeague> {
     await lockLeague(transaction, key);
     const previous = await findLeague(transaction, key);
+    if (previous && isFromLaterPhase(previous, season)) {
+      return previous;
+    }
     const content = buildLeagueContent(responses, season, previous?.snapshot);
     if (previous && shouldDiscardLeague(content, previous, clock.now())) {
       throw new ApplicationError(
@@ -69,7 +76,11 @@ export function createLeagueStore({ database, clock }: IngestionContext, cache: 
         `The feed's league ${key.leagueId} is older than the stored one, or from another season`,
       );
     }
-    const read = { readAt: clock.now().toISOString(), readPhaseKey: getPhaseKey(season) };
+    const read = {
+      readAt: clock.now().toISOString(),
+      readPhaseKey: getPhaseKey(season),
+      readSeasonVersion: season.version,
+    };
     if (previous && isEqual({ ...previous.snapshot, ...content }, previous.snapshot)) {
       const unchanged = { ...previous, ...read };
       await saveLeagueRead(transaction, key, unchanged);

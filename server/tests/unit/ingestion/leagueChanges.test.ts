@@ -99,7 +99,12 @@ describe('shouldDiscardLeague', () => {
   });
 
   function isDiscarded(changes: Partial<LeagueSnapshot>, storedAgeMs = 0) {
-    const stored = { snapshot, readAt: new Date(0).toISOString(), readPhaseKey: '' };
+    const stored = {
+      snapshot,
+      readAt: new Date(0).toISOString(),
+      readPhaseKey: '',
+      readSeasonVersion: 1,
+    };
     return shouldDiscardLeague({ ...snapshot, ...changes }, stored, new Date(storedAgeMs));
   }
 

@@ -16,7 +16,7 @@ const requestSchema = z.object({
 });
 
 /** A number is the HTTP status to answer with. */
-type Outage = number | 'connectionReset';
+type Outage = number | 'connectionReset' | 'hang';
 
 export type ReceivedNotification = z.output<typeof notificationSchema>;
 export type MockGateway = Awaited<ReturnType<typeof startMockGateway>>;
@@ -35,6 +35,9 @@ export async function startMockGateway() {
       return;
     }
     requests.push(notifications);
+    if (currentOutage === 'hang') {
+      return;
+    }
     if (currentOutage === 'connectionReset') {
       request.socket.destroy();
       return;
@@ -80,6 +83,7 @@ export async function startMockGateway() {
     },
 
     async stop() {
+      server.closeAllConnections();
       await once(server.close(), 'close');
     },
   };

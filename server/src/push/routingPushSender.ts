@@ -18,7 +18,7 @@ export function createRoutingPushSender(options: RoutingPushSenderOptions): Push
   const { sendToSockets, gateway, bundleId } = options;
   return {
     async send(token, payload, dedupeKey) {
-      const alert = { ...payload, dedupeKey, body: payload.body.slice(0, MAX_BODY_LENGTH) };
+      const alert = { dedupeKey, ...payload, body: payload.body.slice(0, MAX_BODY_LENGTH) };
       const socketOutcome = sendToSockets(token.deviceId, alert);
       if (!gateway || isSocketAddress(token.value)) {
         return socketOutcome;

@@ -40,9 +40,10 @@ export type MatchupChannel = ReturnType<typeof createMatchupChannel>;
 
 /** The checksum leaves out `updatedAt`, which advances with every poll. */
 function serializeMatchup({ updatedAt, ...content }: Matchup) {
-  const message: ServerMessage = { type: 'matchup', matchup: { ...content, updatedAt } };
+  const message: ServerMessage = { type: 'matchup', matchup: { updatedAt, ...content } };
   const json = Buffer.from(JSON.stringify(message));
-  return { json, checksum: crc32(json.subarray(0, json.lastIndexOf('"updatedAt"'))) };
+  const contentOffset = json.indexOf(updatedAt) + updatedAt.length;
+  return { json, checksum: crc32(json.subarray(contentOffset)) };
 }
 
 function broadcastMatchup({ checksumByConnection }: Subscription, matchup: Matchup) {

@@ -24,9 +24,10 @@ export function attachSocketServer(
     path: SOCKET_PATH,
     maxPayload: MAX_MESSAGE_BYTES,
     verifyClient({ req: request }, respond) {
-      void limits
+      limits
         .admitUpgrade(request)
-        .then(refusal => respond(!refusal, refusal?.status, refusal?.message));
+        .then(refusal => respond(!refusal, refusal?.status, refusal?.message))
+        .catch(() => respond(false, 400));
     },
   });
 

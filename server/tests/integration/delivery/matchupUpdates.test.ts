@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { ENTRY_IDS } from '../../../dev/simulator/leagues/leagueCatalog.js';
+import { HOUR_MS } from '../../../src/domain/durations.js';
 import { getMatchupContract } from '../../../src/http/contracts/matchup.js';
 import { registerDeviceWithTeams } from '../../support/deviceActions.js';
 import { openSocket } from '../../support/socketClient.js';
@@ -73,11 +74,12 @@ describe('matchup subscription', () => {
     const socket = await openSubscribedSocket();
     const outPlayerId = server.feed.getSquad(entryId)[0]?.id;
     const { inPlayerId } = server.feed.signFreeAgent({ entryId, outPlayerId });
+    server.clock.advanceBy(HOUR_MS);
 
-    await server.advanceTo('beforeDeadline');
+    await server.runJob('refreshFollowedSquads');
 
-    const messages = await socket.collectMessages('matchup');
-    expect(JSON.stringify(messages.at(-1)?.matchup.team)).toContain(`"id":${inPlayerId},`);
+    const { matchup } = await socket.waitForMessage('matchup', 1);
+    expect(matchup.team.players.map(player => player.id)).toContain(inPlayerId);
   });
 
   it.each([null, ENTRY_IDS.classic])('ends when the socket subscribes to %s', async nextEntryId => {

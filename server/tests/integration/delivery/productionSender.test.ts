@@ -208,6 +208,15 @@ describe('delivery through the gateway', () => {
     expect(gateway.requests).toHaveLength(1);
   });
 
+  it('pauses requests after one times out', async () => {
+    gateway.setOutage('hang');
+    await deliverAlerts(buildAddressedAlert(device));
+
+    await deliverAlerts(buildAddressedAlert(device, { dedupeKey: 'next' }));
+
+    expect(gateway.requests).toHaveLength(1);
+  });
+
   it.each([503, 'connectionReset'] as const)(
     'sends only the unexpired alert after an outage (%s)',
     async outage => {

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { deviceSockets } from '../../../src/db/schema/devices.js';
 import { MINUTE_MS } from '../../../src/domain/durations.js';
+import { publishDeviceMessages } from '../../../src/services/delivery/socketRelay.js';
 import { openDeviceSocket, openSocket } from '../../support/socketClient.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -81,6 +82,23 @@ describe('socket limits', () => {
     await Promise.all(Array.from({ length: 3 }, () => openDeviceSocket(server.url, device)));
 
     expect(await oldestSocket.waitForClose()).toEqual({ code: 1008, reason: 'socketLimitReached' });
+  });
+
+  it('drops a socket that stops reading', async () => {
+    const server = await startServer();
+    const { database } = server.infrastructure;
+    const device = await server.api.registerDevice();
+    const socket = await openDeviceSocket(server.url, device);
+    const message = { type: 'profileChanged', padding: 'x'.repeat(7_000) } as const;
+    const batch = Array.from({ length: 100 }, () => ({ deviceId: device.deviceId, message }));
+    socket.webSocket.pause();
+
+    while ((await database.$count(deviceSockets)) > 0) {
+      await publishDeviceMessages(database, batch);
+    }
+    socket.webSocket.resume();
+
+    expect(await socket.waitForClose()).toMatchObject({ code: 1006 });
   });
 
   it('answers 503 past MAX_SOCKET_COUNT', async () => {

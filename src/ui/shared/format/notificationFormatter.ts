@@ -10,7 +10,7 @@ function hasPlayersLeft({ teamPlayersLeft, opponentPlayersLeft }: CardContent): 
 }
 
 /** The score comes first, because the system truncates a long title. */
-function formatScore({ attributes, content }: LiveCard): string {
+function formatCardTitle({ attributes, content }: LiveCard): string {
   const { teamName, opponentName } = attributes;
   const { teamScore, opponentScore } = content;
   if (opponentName === null || opponentScore === null) {
@@ -61,7 +61,7 @@ export const notificationFormatter: NotificationFormatter = {
     body: t('notifications:kickoff.body'),
   }),
   formatScoreCard: (card, status) => ({
-    title: formatScore(card),
+    title: formatCardTitle(card),
     subtitle: formatStatus(card.content, status),
     body: formatDetails(card.content),
   }),

@@ -79,6 +79,7 @@ export const HERO_GRADIENT = ['#065F46', '#12333F', '#272B63'] as const;
 
 export const FIXED_COLORS = {
   staleHero: '#334155',
+  skeleton: '#8592A640',
   switchThumb: '#FFFFFF',
   switchTrack: '#8592A680',
   shirtOutline: '#8592A6CC',

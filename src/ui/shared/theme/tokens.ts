@@ -53,7 +53,7 @@ export const TEXT_STYLES = {
   figureLarge: createFigureStyle(28, 34),
   figureHuge: createFigureStyle(40, 48),
   score: { ...createFigureStyle(64, 68), letterSpacing: -1.5, paddingRight: 2 },
-  scoreCompact: createFigureStyle(46, 68),
+  scoreCompact: createFigureStyle(42, 68),
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

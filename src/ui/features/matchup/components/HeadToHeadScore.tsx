@@ -13,6 +13,8 @@ import { CountingScore } from './CountingScore';
 import { MatchupStatePill } from './MatchupStatePill';
 
 const MAX_TWO_DIGIT_SCORE = 99;
+/** A longer name needs half the card, so the state pill moves below the scores. */
+const MAX_NAME_LENGTH_BESIDE_PILL = 17;
 
 export function HeadToHeadScore({
   opponent,
@@ -23,16 +25,12 @@ export function HeadToHeadScore({
   const { team, state, isSettled, winChance } = matchup;
   const scoreVariant =
     Math.max(team.score, opponent.score) > MAX_TWO_DIGIT_SCORE ? 'scoreCompact' : 'score';
+  const hasLongName = [team, opponent].some(
+    side => side.teamName.length > MAX_NAME_LENGTH_BESIDE_PILL,
+  );
   const hasForecast = isForecastVisible(scoreProps);
   const result = getVisibleResult(scoreProps);
   const scoreLabel = joinPhrases(describeScore(matchup), result && t(`common:result.${result}`));
-
-  function getCaption({ isAverage, managerName, playersLeft }: MatchupTeam) {
-    if (isAverage) {
-      return null;
-    }
-    return state === 'live' ? t('card.playersLeft', { count: playersLeft }) : managerName;
-  }
 
   return (
     <>
@@ -40,7 +38,7 @@ export function HeadToHeadScore({
         <Typography variant="label" numberOfLines={2} style={styles.side}>
           {team.teamName}
         </Typography>
-        <MatchupStatePill {...scoreProps} />
+        {!hasLongName && <MatchupStatePill {...scoreProps} />}
         <Typography variant="label" align="right" numberOfLines={2} style={styles.side}>
           {opponent.teamName}
         </Typography>
@@ -64,15 +62,37 @@ export function HeadToHeadScore({
           <CountingScore score={opponent.score} variant={scoreVariant} />
         </Inline>
       </Inline>
-      <Inline justify="space-between">
-        {[team, opponent].map(side => (
-          <Typography key={side.entryId} variant="caption" color="textSecondary" numberOfLines={1}>
-            {getCaption(side)}
-          </Typography>
-        ))}
+      <Inline gap="xxs">
+        <SideCaption side={team} state={state} align="left" />
+        {hasLongName && <MatchupStatePill {...scoreProps} />}
+        <SideCaption side={opponent} state={state} align="right" />
       </Inline>
       {hasForecast && winChance && <Chances winChance={winChance} />}
     </>
+  );
+}
+
+interface SideCaptionProps {
+  side: MatchupTeam;
+  state: Matchup['state'];
+  align: 'left' | 'right';
+}
+
+function SideCaption({ side, state, align }: SideCaptionProps) {
+  const { t } = useTranslation('matchup');
+  const caption =
+    state === 'live' ? t('card.playersLeft', { count: side.playersLeft }) : side.managerName;
+
+  return (
+    <Typography
+      variant="caption"
+      color="textSecondary"
+      align={align}
+      numberOfLines={2}
+      style={styles.side}
+    >
+      {!side.isAverage && caption}
+    </Typography>
   );
 }
 

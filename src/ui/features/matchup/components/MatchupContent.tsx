@@ -13,7 +13,7 @@ import { CollapsedScoreCard } from './CollapsedScoreCard';
 import { CollapsingLayout } from './CollapsingLayout';
 import { LeagueSection } from './LeagueSection';
 import { LineupsSection } from './LineupsSection';
-import { ScoreCard } from './ScoreCard';
+import { MatchupScoreCard } from './MatchupScoreCard';
 import { SeasonNotice } from './SeasonMessages';
 import { TimelineSection } from './TimelineSection';
 
@@ -51,7 +51,11 @@ export function MatchupContent({ resource, section, onChangeSection }: MatchupCo
         <>
           <FreshnessNotice freshness={freshness} />
           <SeasonNotice matchup={matchup} />
-          <ScoreCard matchup={matchup} freshnessStatus={freshness.status} isOwnTeam={isOwnTeam} />
+          <MatchupScoreCard
+            matchup={matchup}
+            freshnessStatus={freshness.status}
+            isOwnTeam={isOwnTeam}
+          />
         </>
       }
       collapsedHeader={<CollapsedScoreCard matchup={matchup} freshnessStatus={freshness.status} />}

@@ -16,7 +16,7 @@ export function useGameweekMatchup(team: TeamLink) {
   const [selection, setSelection] = useState<GameweekRange | null>(null);
   const matchup = useResource(queries.getMatchup(team, selection?.gameweek));
   const range =
-    matchup.status === 'ready'
+    matchup.status === 'ready' && matchup.data.seasonPhase !== 'notDrafted'
       ? {
           gameweek: matchup.data.gameweek,
           firstGameweek: matchup.data.firstGameweek,

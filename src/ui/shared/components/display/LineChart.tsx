@@ -84,7 +84,10 @@ export function LineChart({
                 y2={scaleY(tick)}
                 stroke={palette.border}
               />
-              <Text y={scaleY(tick) + LABEL_FONT_SIZE / 3} {...labelProps}>
+              <Text
+                transform={`translate(0 ${scaleY(tick) + LABEL_FONT_SIZE / 3})`}
+                {...labelProps}
+              >
                 {String(tick)}
               </Text>
             </G>
@@ -92,8 +95,7 @@ export function LineChart({
           {xTicks.map(({ value, label }, index) => (
             <Text
               key={value}
-              x={scaleX(value)}
-              y={height - LABEL_FONT_SIZE / 3}
+              transform={`translate(${scaleX(value)} ${height - LABEL_FONT_SIZE / 3})`}
               textAnchor={getLabelAnchor(label, index, xTicks.length)}
               {...labelProps}
             >

@@ -1,4 +1,4 @@
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ContentColor } from '@ui/shared/theme/palette';
 import { TEXT_STYLES, type TextVariant } from '@ui/shared/theme/tokens';
 import { usePalette } from '@ui/shared/theme/usePalette';
@@ -19,14 +19,22 @@ export function Typography({
   ...textProps
 }: TypographyProps) {
   const palette = usePalette();
-  // Text in a row is truncated only if it can shrink.
-  const flexShrink = textProps.numberOfLines === undefined ? undefined : 1;
+  const isTruncated = textProps.numberOfLines !== undefined;
 
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align, flexShrink }, style]}
+      style={[
+        TEXT_STYLES[variant],
+        { color: palette[color], textAlign: align },
+        isTruncated && styles.shrinkable,
+        style,
+      ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  shrinkable: { flexShrink: 1, minWidth: 0 },
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { ApiError } from '@data/api/apiError';
+import type { RequestError } from '@data/api/requestError';
 import { useActiveTeam } from '@ui/shared/hooks/useActiveTeam';
 import { MessageView } from './MessageView';
 
@@ -15,7 +15,7 @@ const EXPLAINED_CODES = [
 ] as const;
 
 interface RequestErrorViewProps {
-  error: ApiError;
+  error: RequestError;
   isRetrying: boolean;
   onRetry: () => void;
 }

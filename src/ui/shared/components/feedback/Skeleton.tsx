@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { FIXED_COLORS } from '@ui/shared/theme/palette';
 import { RADII, SPACING } from '@ui/shared/theme/tokens';
-import { usePalette } from '@ui/shared/theme/usePalette';
 import { ListCard } from '../layout/Card';
 import { Inline } from '../layout/Inline';
 import { Pulse } from './Pulse';
@@ -25,10 +25,10 @@ interface SkeletonBlockProps {
 }
 
 export function SkeletonBlock({ height, width, radius = 'chip' }: SkeletonBlockProps) {
-  const { surfaceVariant } = usePalette();
-
   return (
-    <View style={{ height, width, borderRadius: RADII[radius], backgroundColor: surfaceVariant }} />
+    <View
+      style={{ height, width, borderRadius: RADII[radius], backgroundColor: FIXED_COLORS.skeleton }}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ interface ScrollBodyProps extends ScrollViewProps {
 /** Keeps scrolled content clear of the home indicator, unless the tab bar already does. */
 export function useBottomPadding(): number {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
   return GUTTER + (isAboveTabBar ? 0 : insets.bottom);
 }
 

@@ -8,7 +8,10 @@ import type { ScoreProps } from '../format/scoreVisibility';
 import { ClassicScore } from './ClassicScore';
 import { HeadToHeadScore } from './HeadToHeadScore';
 
-export function ScoreCard({ isOwnTeam, ...scoreProps }: ScoreProps & { isOwnTeam: boolean }) {
+export function MatchupScoreCard({
+  isOwnTeam,
+  ...scoreProps
+}: ScoreProps & { isOwnTeam: boolean }) {
   const { matchup, freshnessStatus } = scoreProps;
   const isStale = isOutdated(freshnessStatus);
   const outlook = isStale ? null : describeOutlook(matchup, isOwnTeam);

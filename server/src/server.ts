@@ -16,6 +16,7 @@ import { createDeliveryModule } from './modules/deliveryModule.js';
 import { createDeviceModule } from './modules/deviceModule.js';
 import { createGameModule } from './modules/gameModule.js';
 import { createInfrastructure, type Infrastructure } from './modules/infrastructure.js';
+import { createLiveCardModule } from './modules/liveCardModule.js';
 import { createMarketModule } from './modules/marketModule.js';
 import { createMatchupModule } from './modules/matchupModule.js';
 import type { ServerModule } from './modules/serverModule.js';
@@ -57,8 +58,9 @@ export function createServer(config: Config, adapters: ServerAdapters) {
     pushSender,
     httpServer,
   });
+  const liveCards = createLiveCardModule({ infrastructure, game, devices });
   // In pipeline order: one run of every job takes a feed change to the devices.
-  const modules: ServerModule[] = [game, matchups, market, devices, alerts, delivery];
+  const modules: ServerModule[] = [game, matchups, market, devices, alerts, delivery, liveCards];
 
   const healthRoutes = createHealthRoutes(
     createHealthService(infrastructure.database, game.seasonReader),

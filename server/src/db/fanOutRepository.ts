@@ -1,6 +1,6 @@
 /** Batch reads for alert fan-out. They are plain SQL because Drizzle's row mapping would dominate. */
 
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Follower } from '../domain/alerts/addressing.js';
 import type { SquadMoves } from '../domain/alerts/detector.js';
 import type { AutoSubCondition } from '../domain/alerts/liveScope.js';
@@ -15,25 +15,30 @@ interface DeviceKey {
   dedupeKey: string;
 }
 
-export function listFollowers(
-  database: Database,
-  season: number,
-  leagueIds: readonly number[],
-): Promise<Follower[]> {
+function selectFollowers(database: Database, season: number, condition: SQL): Promise<Follower[]> {
   return queryRows(
     database,
     sql`
     select devices.id as "deviceId", link.profile_id as "profileId", time_zone as "timeZone", prefs,
       league_id as "leagueId", entry_id as "entryId", team_name as "teamName",
       (extract(epoch from added_at) * 1000)::float8 as "linkedAtMs",
-      exists(select from team_links other where other.profile_id = link.profile_id
-        and other.season = link.season and other.entry_id <> link.entry_id) as "hasSeveralTeams"
+      (select count(*) > 1 from team_links other
+        where other.profile_id = link.profile_id and other.season = link.season) as "hasSeveralTeams"
     from team_links link
     join profiles on profiles.id = link.profile_id
     join devices on devices.profile_id = link.profile_id
-    where season = ${season} and league_id = any(${sql.param(leagueIds)})
+    where season = ${season} and ${condition}
     order by link.sequence_number`,
   );
+}
+
+export function listFollowers(database: Database, season: number, leagueIds: readonly number[]) {
+  return selectFollowers(database, season, sql`league_id = any(${sql.param(leagueIds)})`);
+}
+
+/** One item for each of the device's teams. */
+export function listDeviceFollowers(database: Database, season: number, deviceId: string) {
+  return selectFollowers(database, season, sql`devices.id = ${deviceId}`);
 }
 
 /** The league's watch items that existed at `instant`. */

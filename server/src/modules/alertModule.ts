@@ -21,7 +21,7 @@ export function createAlertModule({ infrastructure, game, devices }: Dependencie
     routes: createReminderRoutes({
       clock,
       deviceService: devices.deviceService,
-      listReminders: device => listUpcomingReminders(context, game.seasonReader, device),
+      listReminders: deviceId => listUpcomingReminders(context, game.seasonReader, deviceId),
     }),
     jobs: createAlertJobs(context, config.LIVE_POLL_INTERVAL_MS),
   };

@@ -1,5 +1,4 @@
 import type { Clock } from '../../domain/clock.js';
-import type { Device } from '../../domain/devices/device.js';
 import type { UpcomingReminder } from '../../services/alerts/upcomingReminders.js';
 import type { DeviceService } from '../../services/devices/deviceService.js';
 import { listRemindersContract } from '../contracts/reminders.js';
@@ -9,7 +8,7 @@ import { createRoute, type Route } from '../route.js';
 interface Dependencies {
   clock: Clock;
   deviceService: DeviceService;
-  listReminders: (device: Device) => Promise<UpcomingReminder[]>;
+  listReminders: (deviceId: string) => Promise<UpcomingReminder[]>;
 }
 
 export function createReminderRoutes({
@@ -20,7 +19,7 @@ export function createReminderRoutes({
   return [
     createRoute(listRemindersContract, async ({ request }) => {
       const device = await deviceService.authenticateDevice(readCredentials(request));
-      return { updatedAt: clock.now().toISOString(), reminders: await listReminders(device) };
+      return { updatedAt: clock.now().toISOString(), reminders: await listReminders(device.id) };
     }),
   ];
 }

@@ -33,10 +33,8 @@ export const GAME_ROUTES = [
       throwRequestError(404, 'gameweekNotFound'),
   ),
 
-  defineRoute<'listPlayers'>('GET /players', ({ state, query }) => ({
-    players: state.players.filter(
-      ({ owner, position }) => !owner && position === (query.position ?? position),
-    ),
+  defineRoute<'listPlayers'>('GET /players', ({ state }) => ({
+    players: state.players.filter(({ owner }) => !owner),
   })),
 
   defineRoute<'getPlayer'>(

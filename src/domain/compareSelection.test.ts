@@ -1,4 +1,4 @@
-import { isCompareComplete, replaceComparedPlayer, toggleComparedPlayer } from './compareSelection';
+import { isCompareComplete, toggleComparedPlayer } from './compareSelection';
 
 it('is complete with exactly two players', () => {
   expect([[], [1], [1, 2]].map(isCompareComplete)).toEqual([false, false, true]);
@@ -14,12 +14,4 @@ it('deselects a selected player', () => {
 
 it('starts a new comparison with a third player', () => {
   expect(toggleComparedPlayer([1, 2], 3)).toEqual([3]);
-});
-
-it('puts a replacement in the same column', () => {
-  expect(replaceComparedPlayer([1, 2], 1, 3)).toEqual([3, 2]);
-});
-
-it('never compares a player with himself', () => {
-  expect(replaceComparedPlayer([1, 2], 1, 2)).toEqual([1, 2]);
 });

@@ -11,14 +11,3 @@ export function toggleComparedPlayer(playerIds: number[], playerId: number): num
   }
   return isCompareComplete(playerIds) ? [playerId] : [...playerIds, playerId];
 }
-
-export function replaceComparedPlayer(
-  playerIds: number[],
-  oldPlayerId: number,
-  newPlayerId: number,
-): number[] {
-  if (playerIds.includes(newPlayerId)) {
-    return playerIds;
-  }
-  return playerIds.map(id => (id === oldPlayerId ? newPlayerId : id));
-}

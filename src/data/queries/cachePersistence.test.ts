@@ -40,8 +40,8 @@ it('keeps the matchup and stays within its size limit when large lists are cache
   const { api, dataLayer } = await startDataLayer({ apiState: { players } });
   await loadMatchup(dataLayer);
   await advanceTime(SECOND_MS);
-  for (const sort of ['form', 'minutes', 'points', 'projected'] as const) {
-    await dataLayer.queryClient.query(dataLayer.queries.listPlayers(USER_TEAM, { sort }));
+  for (const leagueId of [1, 2, 3, 4]) {
+    await dataLayer.queryClient.query(dataLayer.queries.listPlayers({ ...USER_TEAM, leagueId }));
   }
 
   const restarted = await restartDataLayer(api, { isOnline: false });

@@ -1,22 +1,13 @@
 import { queryOptions } from '@tanstack/react-query';
 import { readBody, type ApiClient } from '../api/apiClient';
-import type { PlayerSort, Position } from '../api/types';
 import type { LeagueKey, TeamKey } from '../stores/teamLinksStore';
-
-interface PlayerFilter {
-  position?: Position;
-  sort: PlayerSort;
-}
 
 export function createPlayerQueries(api: ApiClient) {
   return {
-    listPlayers: ({ leagueId, season }: LeagueKey, { position, sort }: PlayerFilter) =>
+    listPlayers: ({ leagueId, season }: LeagueKey) =>
       queryOptions({
-        queryKey: ['players', season, leagueId, { position, sort }],
-        queryFn: () =>
-          readBody(
-            api.GET('/players', { params: { query: { leagueId, season, position, sort } } }),
-          ),
+        queryKey: ['players', season, leagueId],
+        queryFn: () => readBody(api.GET('/players', { params: { query: { leagueId, season } } })),
       }),
 
     getPlayer: ({ leagueId, season }: LeagueKey, id: number) =>

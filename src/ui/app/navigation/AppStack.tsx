@@ -9,9 +9,13 @@ import { SignInScreen } from '@ui/features/account/screens/SignInScreen';
 import { TeamChoiceScreen } from '@ui/features/account/screens/TeamChoiceScreen';
 import { NotificationPromptSheet } from '@ui/features/alerts/screens/NotificationPromptSheet';
 import { RecentAlertsScreen } from '@ui/features/alerts/screens/RecentAlertsScreen';
+import { CompareScreen } from '@ui/features/compare/screens/CompareScreen';
+import { PlayerPickerScreen } from '@ui/features/compare/screens/PlayerPickerScreen';
 import { ConnectScreen } from '@ui/features/connect/screens/ConnectScreen';
 import { WelcomeScreen } from '@ui/features/connect/screens/WelcomeScreen';
+import { EstimatesSheet } from '@ui/features/freeAgents/screens/EstimatesSheet';
 import { TeamMatchupScreen } from '@ui/features/matchup/screens/TeamMatchupScreen';
+import { PlayerScreen } from '@ui/features/player/screens/PlayerScreen';
 import { ReviewScreen } from '@ui/features/review/screens/ReviewScreen';
 import { TeamsSheet } from '@ui/features/teams/screens/TeamsSheet';
 import { useTeamLinks } from '@ui/shared/hooks/useTeamLinks';
@@ -45,10 +49,14 @@ export function AppStack() {
           <Stack.Screen name="Tabs" component={AppTabs} />
           <Stack.Screen name="TeamMatchup" component={TeamMatchupScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="PlayerDetail" component={PlayerScreen} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="PlayerPicker" component={PlayerPickerScreen} />
           <Stack.Screen name="Connect" component={ConnectScreen} />
           <Stack.Screen name="RecentAlerts" component={RecentAlertsScreen} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
             <Stack.Screen name="Teams" component={TeamsSheet} />
+            <Stack.Screen name="Estimates" component={EstimatesSheet} />
             <Stack.Screen name="NotificationPrompt" component={NotificationPromptSheet} />
           </Stack.Group>
         </>

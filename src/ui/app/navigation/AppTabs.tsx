@@ -7,7 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountSection } from '@ui/features/account/components/AccountSection';
 import { useNotificationPrompt } from '@ui/features/alerts/hooks/useNotificationPrompt';
 import { AlertsScreen } from '@ui/features/alerts/screens/AlertsScreen';
+import { FreeAgentsScreen } from '@ui/features/freeAgents/screens/FreeAgentsScreen';
 import { MatchupScreen } from '@ui/features/matchup/screens/MatchupScreen';
+import { WaiversScreen } from '@ui/features/waivers/screens/WaiversScreen';
 import { Glyph, type GlyphName } from '@ui/shared/components/display/Glyph';
 import type { TabRoutes } from '@ui/shared/navigation/routes';
 import { TAB_BAR_HEIGHT, TEXT_STYLES } from '@ui/shared/theme/tokens';
@@ -50,6 +52,8 @@ export function AppTabs() {
   return (
     <Tabs.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
       <Tabs.Screen name="Matchup" component={MatchupScreen} />
+      <Tabs.Screen name="Waivers" component={WaiversScreen} />
+      <Tabs.Screen name="FreeAgents" component={FreeAgentsScreen} />
       <Tabs.Screen name="Alerts" component={AlertsTab} />
     </Tabs.Navigator>
   );

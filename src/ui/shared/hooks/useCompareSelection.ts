@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { selectComparedPlayerIds } from '@data/stores/compareStore';
-import { replaceComparedPlayer, toggleComparedPlayer } from '@domain/compareSelection';
+import { toggleComparedPlayer } from '@domain/compareSelection';
 import { useDataLayer } from './useDataLayer';
 
 /** Each action returns the new selection. */
@@ -19,8 +19,7 @@ export function useCompareSelection(leagueId: number) {
     return {
       togglePlayer: (playerId: number) =>
         updateSelection(ids => toggleComparedPlayer(ids, playerId)),
-      replacePlayer: (oldPlayerId: number, newPlayerId: number) =>
-        updateSelection(ids => replaceComparedPlayer(ids, oldPlayerId, newPlayerId)),
+      selectPair: (pair: [number, number]) => updateSelection(() => pair),
       clearSelection: () => updateSelection(() => []),
     };
   }, [leagueId, store]);

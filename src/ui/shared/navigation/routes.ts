@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PlayerSummary } from '@data/api/types';
 
 export type TabRoutes = {
   Matchup: undefined;
@@ -25,6 +26,12 @@ export type StackRoutes = {
   PlayerDetail: { playerId: number };
   /** The two players are in the Compare store. */
   Compare: undefined;
+  /** `side` is the Compare column that the chosen player fills. */
+  PlayerPicker: {
+    keptPlayer: Pick<PlayerSummary, 'id' | 'name' | 'position'>;
+    side: 'left' | 'right';
+  };
+  Estimates: undefined;
 };
 
 export type StackRouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<

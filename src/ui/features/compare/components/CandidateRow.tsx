@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import type { ListedPlayer } from '@data/api/types';
+import { RowFigure } from '@ui/shared/components/display/RowFigure';
+import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
+import { PlayerBadges } from '@ui/shared/components/football/PlayerBadges';
+import { ListRow } from '@ui/shared/components/layout/ListRow';
+import { formatMetric } from '@ui/shared/format/playerMetrics';
+import { describePlayer } from '@ui/shared/format/players';
+import { joinDetails, joinPhrases } from '@ui/shared/format/text';
+
+export function CandidateRow({ player, onPress }: { player: ListedPlayer; onPress: () => void }) {
+  const { t } = useTranslation(['compare', 'player', 'freeAgents']);
+  const caption = t('player:metrics.projected');
+  const projection = formatMetric(player, 'projected');
+  const details = [
+    player.clubShortName,
+    player.position,
+    t('freeAgents:form', { form: formatMetric(player, 'form') }),
+    player.isLocked && t('freeAgents:locked'),
+  ];
+
+  return (
+    <ListRow
+      aria-label={joinPhrases(
+        t('picker.choose', { name: describePlayer(player) }),
+        ...details,
+        `${caption} ${projection}`,
+      )}
+      title={player.name}
+      titleTrailing={<PlayerBadges player={player} />}
+      subtitle={joinDetails(...details)}
+      leading={<ClubShirt clubShortName={player.clubShortName} size={32} />}
+      trailing={<RowFigure value={projection} caption={caption} />}
+      onPress={onPress}
+    />
+  );
+}

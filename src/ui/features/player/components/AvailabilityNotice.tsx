@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import type { PlayerDetail } from '@data/api/types';
+import { Notice } from '@ui/shared/components/feedback/Notice';
+import { formatNearbyTime } from '@ui/shared/format/dates';
+import { joinDetails } from '@ui/shared/format/text';
+import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
+
+const RULED_OUT = { glyph: 'alert-octagon', tone: 'danger' } as const;
+
+const APPEARANCE_BY_STATUS = {
+  available: { glyph: 'check-circle', tone: 'primary' },
+  doubtful: { glyph: 'alert', tone: 'warning' },
+  injured: RULED_OUT,
+  suspended: RULED_OUT,
+  unavailable: RULED_OUT,
+} as const;
+
+export function AvailabilityNotice({ player }: { player: PlayerDetail }) {
+  const { t } = useTranslation(['player', 'common']);
+  const { getCurrentTime } = useDataLayer().services;
+  const { status, chanceOfPlaying: percent, news, newsAddedAt } = player;
+  const chance = status === 'doubtful' && percent !== null && t('chanceOfPlaying', { percent });
+  const newsTime = newsAddedAt !== null && formatNearbyTime(newsAddedAt, getCurrentTime());
+
+  return (
+    <Notice
+      {...APPEARANCE_BY_STATUS[status]}
+      title={joinDetails(t(`common:playerStatus.${status}`), chance)}
+      message={news === '' ? undefined : joinDetails(news, newsTime)}
+    />
+  );
+}

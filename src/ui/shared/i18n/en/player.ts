@@ -1,0 +1,48 @@
+export const player = {
+  metrics: {
+    form: 'Form',
+    minutes: 'Minutes',
+    points: 'Points',
+    projected: 'Projected',
+    cleanSheet: 'Clean sheet',
+  },
+  ownership: {
+    own: 'In your squad',
+    rival: 'Owned by {{teamName}}',
+    free: 'Free agent',
+    locked: 'Locked until the next waivers',
+  },
+  watch: 'Watch {{name}}',
+  unwatch: 'Stop watching {{name}}',
+  compare: 'Compare',
+  chanceOfPlaying: '{{percent}}% chance of playing',
+  doubleMark: '×2',
+  doubleLabel: 'Two matches in gameweek {{gameweek}}',
+  blankLabel: 'No match in gameweek {{gameweek}}',
+  breakdown: {
+    points_one: '{{count}} pt',
+    points_other: '{{count}} pts',
+    blank: 'No match this gameweek',
+    live: "Live {{minute}}'",
+    finished: 'Full time',
+    didNotPlay: "Didn't play",
+    notOnYet: 'No minutes yet',
+    provisional: 'Provisional',
+  },
+  recent: {
+    title: 'Recent gameweeks',
+    minutes: "{{minutes}}'",
+    blank: 'Blank',
+  },
+  projection: {
+    title: 'Projected points',
+    period: 'Over the next three gameweeks',
+  },
+  fixtures: {
+    title: 'Fixtures',
+    unscheduled: 'Date to be confirmed',
+    blank: 'Blank gameweek',
+    double: 'Double',
+    none: 'No fixtures left this season',
+  },
+} as const;

@@ -1,8 +1,14 @@
+import type { IsoInstant } from '../season.js';
 import { getElapsedMs } from './cadence.js';
 import type { PollResponses } from './poll.js';
 import type { StoredSeason } from './storedSeason.js';
 
 const MAX_UNOBSERVED_MS = 14 * 24 * 60 * 60_000;
+
+/** True if the feed can have reissued its ids since the last successful poll at `updatedAt`. */
+export function isLongOutage(updatedAt: IsoInstant, now: Date): boolean {
+  return getElapsedMs(updatedAt, now) > MAX_UNOBSERVED_MS;
+}
 
 /**
  * True after a long outage, or when the gameweek does anything but advance by one. Only the
@@ -15,5 +21,5 @@ export function mayBeNewSeason(
 ): boolean {
   const { currentGameweek } = report === 'failed' ? snapshot.status : report;
   const advance = (currentGameweek ?? 0) - (snapshot.status.currentGameweek ?? 0);
-  return advance < 0 || advance > 1 || getElapsedMs(updatedAt, now) > MAX_UNOBSERVED_MS;
+  return advance < 0 || advance > 1 || isLongOutage(updatedAt, now);
 }

@@ -1,6 +1,7 @@
 import { ApplicationError } from '../../domain/errors.js';
 import type { StoredLeague } from '../../domain/ingestion/leagueFreshness.js';
 import type { RequestPriority } from '../../domain/ingestion/requestAllowance.js';
+import { isLongOutage } from '../../domain/ingestion/rollover.js';
 import type { Lineup } from '../../domain/league.js';
 import type { SeasonSnapshot } from '../../domain/season.js';
 import { tolerateFailure, type IngestionContext } from './ingestionContext.js';
@@ -17,7 +18,17 @@ interface LineupRequest {
 }
 
 /** Reads one league from the feed and stores it. */
-export function createLeagueIngestion({ feed, logger }: IngestionContext, store: LeagueStore) {
+export function createLeagueIngestion(context: IngestionContext, store: LeagueStore) {
+  const { clock, feed, logger, seasonStore } = context;
+
+  /** In another season, the same ids return strangers' teams with no error. */
+  function assertFeedIsInSeason({ season }: SeasonSnapshot) {
+    const latest = seasonStore.getCachedSeason();
+    if (latest?.snapshot.season !== season || isLongOutage(latest.updatedAt, clock.now())) {
+      throw new ApplicationError('feedUnavailable', `No recent poll confirms season ${season}`);
+    }
+  }
+
   async function readLineup(
     entryId: number,
     request: LineupRequest,
@@ -39,6 +50,7 @@ export function createLeagueIngestion({ feed, logger }: IngestionContext, store:
       leagueId: number,
       detailsPriority: RequestPriority,
     ): Promise<StoredLeague> {
+      assertFeedIsInSeason(season);
       const league = await feed.fetchLeague(leagueId, detailsPriority);
       if (league?.id !== leagueId) {
         throw new ApplicationError('leagueNotFound', `League ${leagueId} does not exist`);
@@ -58,6 +70,7 @@ export function createLeagueIngestion({ feed, logger }: IngestionContext, store:
       request: LineupRequest,
       priority: RequestPriority,
     ): Promise<void> {
+      assertFeedIsInSeason(season);
       const { leagueId, gameweek, entryIds } = request;
       const results = await Promise.all(
         entryIds.map(entryId => readLineup(entryId, request, priority)),

@@ -94,6 +94,15 @@ describe('a stored league', () => {
     });
   });
 
+  it('is not replaced by strangers before a poll has detected the new season', async () => {
+    const { feed, leagueReader } = await startReader('live');
+    const stored = await leagueReader.getLeague(LEAGUE_ID);
+
+    feed.startNextSeason();
+
+    expect(await leagueReader.getLeague(LEAGUE_ID)).toEqual(stored);
+  });
+
   it('keeps its version when a later read finds no change', async () => {
     const { server, feed, leagueReader } = await startReader('final');
     const { version } = await leagueReader.getLeague(LEAGUE_ID);

@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/draftside';
@@ -13,11 +14,15 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.toString();
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function runMaintenanceQuery(databaseUrl: string, text: string, values: string[] = []) {
+export async function runMaintenanceQuery(
+  databaseUrl: string,
+  text: string,
+  values: string[] = [],
+) {
   const client = new pg.Client(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE));
   try {
     await client.connect();
@@ -51,8 +56,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(
-    databaseUrl,
-    `drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
-  );
+  const statement = `drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`;
+  // Only a superuser can force out an autovacuum worker; any other role must wait for it.
+  await retry(() => runMaintenanceQuery(databaseUrl, statement), { retries: 10, delay: 500 });
 }

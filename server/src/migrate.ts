@@ -1,6 +1,9 @@
 import { parseDatabaseUrl } from './config.js';
 import { migrateDatabase } from './db/migrations.js';
 import { createLogger } from './logger.js';
+import { runCommand } from './runCommand.js';
 
-await migrateDatabase(parseDatabaseUrl(process.env));
-createLogger('info').info('Database schema is up to date');
+await runCommand(async () => {
+  await migrateDatabase(parseDatabaseUrl(process.env));
+  createLogger('info').info('Database schema is up to date');
+});

@@ -1,15 +1,15 @@
-import { once } from 'node:events';
 import http from 'node:http';
-import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { collectDefaultMetrics } from 'prom-client';
 import type { Config } from './config.js';
 import { createPool } from './db/database.js';
+import { assertDatabaseIsMigrated } from './db/migrations.js';
 import type { Clock } from './domain/clock.js';
 import { createExpressApp } from './http/expressApp.js';
 import { createMetricsApp } from './http/metricsApp.js';
 import { createHealthRoutes } from './http/routes/healthRoutes.js';
+import { closeHttpServer, startListening } from './http/serverLifecycle.js';
 import { createJobRunner, JOB_POOL_SIZE } from './jobs/jobRunner.js';
 import { createAlertModule } from './modules/alertModule.js';
 import { createDeliveryModule } from './modules/deliveryModule.js';
@@ -31,12 +31,6 @@ export interface ServerAdapters {
 }
 
 export type Server = ReturnType<typeof createServer>;
-
-async function closeHttpServer(server: http.Server) {
-  if (server.listening) {
-    await once(server.close(), 'close');
-  }
-}
 
 export function createServer(config: Config, adapters: ServerAdapters) {
   const { clock, logger, middleware = [] } = adapters;
@@ -83,23 +77,32 @@ export function createServer(config: Config, adapters: ServerAdapters) {
   const jobPool = createPool(config.DATABASE_URL, JOB_POOL_SIZE, logger);
   const jobRunner = createJobRunner(jobs, jobPool, logger);
 
+  async function startMetricsServer(): Promise<number | undefined> {
+    if (config.METRICS_PORT === undefined) {
+      return undefined;
+    }
+    collectDefaultMetrics({ register: infrastructure.metrics });
+    return startListening(metricsServer, config.METRICS_HOST, config.METRICS_PORT);
+  }
+
   return {
     infrastructure,
     jobs,
+    watchJobRunner: jobRunner.watchForFailure,
 
     /** Resolves to the port that the server listens on. */
     async start(): Promise<number> {
+      await assertDatabaseIsMigrated(config.DATABASE_URL);
       await infrastructure.notifications.start();
       if (config.PROCESS_ROLE !== 'api') {
         await jobRunner.start();
       }
-      if (config.METRICS_PORT !== undefined) {
-        collectDefaultMetrics({ register: infrastructure.metrics });
-        await once(metricsServer.listen(config.METRICS_PORT, config.METRICS_HOST), 'listening');
-      }
-      await once(httpServer.listen(config.PORT, config.HOST), 'listening');
-      const { port } = httpServer.address() as AddressInfo;
-      logger.info({ host: config.HOST, port, role: config.PROCESS_ROLE }, 'Server started');
+      const metricsPort = await startMetricsServer();
+      const port = await startListening(httpServer, config.HOST, config.PORT);
+      logger.info(
+        { host: config.HOST, port, metricsPort, role: config.PROCESS_ROLE },
+        'Server started',
+      );
       return port;
     },
 

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Database } from './database.js';
+import { buildConnectionConfig, type Database } from './database.js';
 
 const POSTGRES_CHANNEL = 'draftside';
 const CONNECTED_EVENT = Symbol('connected');
@@ -50,7 +50,7 @@ export function createNotificationListener(databaseUrl: string, logger: Logger) 
   }
 
   async function connect() {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client = new pg.Client(buildConnectionConfig(databaseUrl));
     client.on('error', logConnectionError);
     client.once('end', scheduleReconnect);
     client.on('notification', notification => {

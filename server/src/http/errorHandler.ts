@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import type { Clock } from '../domain/clock.js';
 import { ApplicationError, type ErrorCode } from '../domain/errors.js';
+import { findExpectedError } from '../services/expectedErrors.js';
 
 export const MAX_BODY_BYTES = 16 * 1024;
 
@@ -28,8 +29,9 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
 };
 
 function toApplicationError(error: unknown): ApplicationError {
-  if (error instanceof ApplicationError) {
-    return error;
+  const expectedError = findExpectedError(error);
+  if (expectedError) {
+    return expectedError;
   }
   // Express and its body parser set `status` on the errors that a malformed request causes.
   const status = error instanceof Error && 'status' in error ? error.status : undefined;

@@ -6,8 +6,11 @@ import { pinoHttp } from 'pino-http';
 import type { Config } from '../config.js';
 import type { Clock } from '../domain/clock.js';
 import { ApplicationError } from '../domain/errors.js';
+import { getLivenessContract, getReadinessContract } from './contracts/health.js';
 import { createErrorHandler, MAX_BODY_BYTES } from './errorHandler.js';
 import type { Route } from './route.js';
+
+const HEALTH_PATHS = [getLivenessContract.path, getReadinessContract.path];
 
 interface ExpressAppOptions {
   config: Config;
@@ -34,6 +37,8 @@ function createRateLimiter(requestsPerMinute: number): RequestHandler {
   return rateLimit({
     windowMs: 60_000,
     limit: requestsPerMinute,
+    // A refused health check would take a working process out of service.
+    skip: request => HEALTH_PATHS.includes(request.path),
     handler: (_request, _response, next) =>
       next(
         new ApplicationError('rateLimited', `Request rate exceeds ${requestsPerMinute} per minute`),

@@ -92,6 +92,16 @@ export function createJobRunner(jobs: Job[], pool: pg.Pool, logger: Logger) {
       }
     },
 
+    /** Rejects if graphile-worker stops by itself, as it does after minutes without PostgreSQL. */
+    watchForFailure: () =>
+      new Promise<never>((_resolve, reject) => {
+        runner?.events.once('stop', () => {
+          if (!shutdownController.signal.aborted) {
+            reject(new Error('The job runner stopped after repeated PostgreSQL errors'));
+          }
+        });
+      }),
+
     async stop() {
       timers.forEach(clearInterval);
       shutdownController.abort();

@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database.js';
-import { ApplicationError } from '../domain/errors.js';
 import type { IsoInstant } from '../domain/season.js';
 import type { SeasonReader } from './game/gameReader.js';
 
@@ -10,11 +9,7 @@ export function createHealthService(database: Database, seasonReader: SeasonRead
   return {
     /** Resolves to the last successful feed read. A feed outage does not affect readiness. */
     async checkReadiness(): Promise<IsoInstant> {
-      try {
-        await database.execute(sql`select 1`);
-      } catch (cause) {
-        throw new ApplicationError('databaseUnavailable', 'PostgreSQL is unreachable', { cause });
-      }
+      await database.execute(sql`select 1`);
       const { updatedAt } = await seasonReader.getSeason();
       return updatedAt;
     },

@@ -88,7 +88,6 @@ export function createServer(config: Config, adapters: ServerAdapters) {
   return {
     infrastructure,
     jobs,
-    watchJobRunner: jobRunner.watchForFailure,
 
     /** Resolves to the port that the server listens on. */
     async start(): Promise<number> {

@@ -19,16 +19,6 @@ export interface CardAudience {
   includesLiveActivities: boolean;
 }
 
-function selectReachableLinks({ season, includesLiveActivities }: CardAudience) {
-  return sql`
-    select devices.id as device_id, league_id
-    from devices join team_links using (profile_id)
-    where season = ${season} and devices.id in (
-      select device_id from device_sockets
-      union all
-      select device_id from live_card_settings where are_activities_enabled and ${includesLiveActivities})`;
-}
-
 function toRecordSet(pushes: readonly CardPush[]) {
   const rows = pushes.map(({ deviceId, event, card, timestamp }) => ({
     deviceId,
@@ -43,12 +33,18 @@ function toRecordSet(pushes: readonly CardPush[]) {
 /** The leagues in which a device that can be reached has a team, in id order. */
 export async function listCardLeagueIds(
   database: Database,
-  audience: CardAudience,
+  { season, includesLiveActivities }: CardAudience,
 ): Promise<number[]> {
   const rows = await queryRows<{ leagueId: number }>(
     database,
     sql`
-    select distinct league_id as "leagueId" from (${selectReachableLinks(audience)}) as links
+    select distinct league_id as "leagueId"
+    from devices join team_links using (profile_id)
+    where season = ${season} and devices.id in (
+      select device_id from device_sockets
+      union all
+      select device_id from live_card_settings
+      where are_activities_enabled and ${includesLiveActivities})
     order by league_id`,
   );
   return rows.map(row => row.leagueId);
@@ -57,26 +53,32 @@ export async function listCardLeagueIds(
 /** The devices that can be reached and have a team, active or not, in one of `leagueIds`. */
 export function listCardRecipients(
   database: Database,
-  audience: CardAudience,
+  { season, includesLiveActivities }: CardAudience,
   leagueIds: readonly number[],
 ): Promise<CardRecipient[]> {
+  // Materialising the batch's devices first keeps the planner from scanning all sockets and settings.
   return queryRows(
     database,
     sql`
-    select id as "deviceId", push_environment as "pushEnvironment", active_entry_id as "activeEntryId",
-      exists(select from device_sockets where device_id = devices.id) as "hasSocket",
-      array(select json_build_object('season', season, 'leagueId', league_id, 'entryId', entry_id)
-        from team_links where profile_id = devices.profile_id order by sequence_number) as links,
-      array(select json_build_object('windowId', window_id, 'state', state,
+    with candidates as materialized (
+      select id, profile_id, push_environment, active_entry_id,
+        (select count(*) > 0 from device_sockets where device_id = devices.id) as has_socket,
+        (select json_build_object('pushToStartToken', push_to_start_token,
+            'areActivitiesEnabled', are_activities_enabled,
+            'areFrequentPushesEnabled', are_frequent_pushes_enabled)
+          from live_card_settings where device_id = devices.id and ${includesLiveActivities}) as settings
+      from devices
+      where profile_id = any(array(select profile_id from team_links
+        where season = ${season} and league_id = any(${sql.param(leagueIds)}))))
+    select id as "deviceId", push_environment as "pushEnvironment",
+      active_entry_id as "activeEntryId", has_socket as "hasSocket", settings,
+      to_json(array(select json_build_object('season', season, 'leagueId', league_id, 'entryId', entry_id)
+        from team_links where profile_id = candidates.profile_id order by sequence_number)) as links,
+      to_json(array(select json_build_object('windowId', window_id, 'state', state,
           'updateToken', update_token, 'lastPush', last_push)
-        from live_cards where device_id = devices.id) as cards,
-      (select json_build_object('pushToStartToken', push_to_start_token,
-          'areActivitiesEnabled', are_activities_enabled,
-          'areFrequentPushesEnabled', are_frequent_pushes_enabled)
-        from live_card_settings where device_id = devices.id) as settings
-    from devices
-    where id in (select device_id from (${selectReachableLinks(audience)}) as links
-      where league_id = any(${sql.param(leagueIds)}))`,
+        from live_cards where device_id = candidates.id)) as cards
+    from candidates
+    where has_socket or settings is not null`,
   );
 }
 

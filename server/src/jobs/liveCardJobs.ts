@@ -1,5 +1,6 @@
 import { HOUR_MS } from '../domain/durations.js';
 import type { Job } from './job.js';
+import { skipWithoutSeason } from './seasonGuard.js';
 
 /** A run with no change to send reads only memory. */
 const UPDATE_INTERVAL_MS = 2_000;
@@ -15,7 +16,7 @@ export function createLiveCardJobs({ updateCards, pruneCards }: Dependencies): J
       name: 'updateLiveCards',
       intervalMs: UPDATE_INTERVAL_MS,
       isExclusive: true,
-      runOnce: updateCards,
+      runOnce: skipWithoutSeason(updateCards),
     },
     { name: 'pruneLiveCards', intervalMs: HOUR_MS, isExclusive: true, runOnce: pruneCards },
   ];

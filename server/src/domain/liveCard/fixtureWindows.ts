@@ -20,12 +20,11 @@ export interface TimedFixture {
 /** A run of fixtures with short gaps. Each matchup uses the part of it that involves its players. */
 export interface FixtureWindow {
   firstFixtureId: number;
-  firstKickoffAtMs: number;
   /** In kickoff order. */
   fixtures: TimedFixture[];
 }
 
-/** The time from which `condition` has held for `fixture`; 0 if that precedes every observation. */
+/** When `fixture` was first seen to meet `condition`: null if it does not, 0 if no poll saw it. */
 function findTransitionTime(
   fixture: Fixture,
   observations: readonly LiveObservation[],
@@ -58,9 +57,9 @@ function toTimedFixtures(
 }
 
 function fitsWindow(window: FixtureWindow, { kickoffAtMs }: TimedFixture): boolean {
-  const lastKickoffAtMs = Math.max(...window.fixtures.map(fixture => fixture.kickoffAtMs));
-  const gapMs = kickoffAtMs - (lastKickoffAtMs + EXPECTED_FIXTURE_DURATION_MS);
-  const durationMs = kickoffAtMs + EXPECTED_FIXTURE_DURATION_MS - window.firstKickoffAtMs;
+  const kickoffTimes = window.fixtures.map(fixture => fixture.kickoffAtMs);
+  const gapMs = kickoffAtMs - (Math.max(...kickoffTimes) + EXPECTED_FIXTURE_DURATION_MS);
+  const durationMs = kickoffAtMs + EXPECTED_FIXTURE_DURATION_MS - Math.min(...kickoffTimes);
   return gapMs <= MAX_GAP_MS && durationMs <= MAX_WINDOW_DURATION_MS;
 }
 
@@ -76,11 +75,7 @@ export function listFixtureWindows(
     if (window && fitsWindow(window, fixture)) {
       window.fixtures.push(fixture);
     } else {
-      windows.push({
-        firstFixtureId: fixture.id,
-        firstKickoffAtMs: fixture.kickoffAtMs,
-        fixtures: [fixture],
-      });
+      windows.push({ firstFixtureId: fixture.id, fixtures: [fixture] });
     }
   }
   return windows;

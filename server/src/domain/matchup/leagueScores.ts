@@ -50,7 +50,10 @@ export function listMatchupLineups({ team, opponent }: TeamMatchup): ScoredLineu
   return opponent ? [team, opponent] : [team];
 }
 
-function findMatch(matches: readonly LeagueMatch[], entryId: number): LeagueMatch | undefined {
+export function findMatch(
+  matches: readonly LeagueMatch[],
+  entryId: number,
+): LeagueMatch | undefined {
   return matches.find(match => match.entryA === entryId || match.entryB === entryId);
 }
 

@@ -1,12 +1,7 @@
 import { compact, memoize } from 'es-toolkit';
 import { AVERAGE_ENTRY_ID, type LeagueGameweek, type LeagueMatch } from '../league.js';
 import type { GameweekProgress } from '../scoring/gameweekProgress.js';
-import {
-  narrowToMatchup,
-  scoreLeague,
-  type LeagueScores,
-  type TeamMatchup,
-} from './leagueScores.js';
+import { findMatch, scoreLeague, type LeagueScores, type TeamMatchup } from './leagueScores.js';
 
 export interface ScoredMatchup {
   matchup: TeamMatchup;
@@ -37,9 +32,7 @@ export function createMatchupLookup(
   });
 
   return entryId => {
-    const scores = scoreMatch(
-      narrowToMatchup({ matches: league.matches, lineups: [] }, entryId).matches[0],
-    );
+    const scores = scoreMatch(findMatch(league.matches, entryId));
     const matchup = scores?.matchupByEntryId.get(entryId);
     return scores && matchup && { matchup, scores };
   };

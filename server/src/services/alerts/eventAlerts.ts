@@ -17,7 +17,6 @@ const EVENT_TYPES_BY_PRIORITY = [
   ['availabilityChanged', 'leagueWaiversRead', 'ownershipChanged', 'leagueSettled'],
   ['waiversProcessed'],
 ] as const;
-/** After each page, newer events of a higher priority overtake the remaining ones. */
 const EVENT_PAGE_SIZE = 20;
 /** How long the waivers alert waits for a league's claims before it is sent without them. */
 const WAIVER_DETAILS_TIMEOUT_MS = 90_000;
@@ -44,16 +43,22 @@ export function createEventAlertRaiser(context: AlertContext) {
     return [];
   }
 
-  /** An interrupted event stays pending, and resumes after its last completed batch. */
+  async function shouldYield({ event }: StoredFeedEvent, signal: AbortSignal): Promise<boolean> {
+    if (signal.aborted || event.type === 'liveUpdated') {
+      return signal.aborted;
+    }
+    const liveEvents = await listPendingFeedEvents(database, ['liveUpdated'], 1);
+    return liveEvents.length > 0;
+  }
+
+  /** An event that yields to a shutdown or a live event stays pending, and resumes at its cursor. */
   async function handleEvent(stored: StoredFeedEvent, season: SeasonSnapshot, signal: AbortSignal) {
-    const plan =
-      stored.season === season.season &&
-      (await planEventAlerts({ database, readLiveUpdate, season, stored }));
+    const plan = await planEventAlerts({ database, readLiveUpdate, season, stored });
     if (plan) {
       const trigger = { season: stored.season, occurredAtMs: Date.parse(stored.observedAt) };
       const remainingIds = plan.leagueIds.filter(id => id > stored.resumeAfterLeagueId);
       for (const leagueIds of chunk(remainingIds, LEAGUE_BATCH_SIZE)) {
-        if (signal.aborted) {
+        if (await shouldYield(stored, signal)) {
           return;
         }
         await raiseBatchAlerts(context, { ...plan, trigger }, leagueIds);

@@ -97,7 +97,10 @@ async function planWatchlistAlerts(
 
 /** Resolves to null if the event cannot raise an alert in any league. */
 export async function planEventAlerts(input: PlanInput): Promise<EventPlan | null> {
-  const { event } = input.stored;
+  const { season, event } = input.stored;
+  if (season !== input.season.season) {
+    return null;
+  }
   switch (event.type) {
     case 'liveUpdated':
       return planLiveAlerts(input, event);

@@ -10,8 +10,8 @@ const STORAGE_KEY = 'draftside.queryCache';
 /** Increment when a response gains a required field: a cache of another version is discarded. */
 const CACHE_VERSION = '1';
 
-/** Android cannot read a row above 2 MB, and a UTF-16 code unit takes at most 3 bytes there. */
-const MAX_SERIALIZED_LENGTH = 500_000;
+/** Android cannot read a row above 2 MB. A full free-agent list takes about 500 kB. */
+const MAX_SERIALIZED_BYTES = 1_200_000;
 const MAX_QUERY_COUNT = 40;
 
 type StoredQuery = DehydratedState['queries'][number];
@@ -46,12 +46,12 @@ function markAsCachedCopy(query: StoredQuery): StoredQuery {
 function serializeCache(client: PersistedClient): string {
   const candidates = client.clientState.queries.map(markAsCachedCopy).sort(compareByPriority);
   const queries: StoredQuery[] = [];
-  let remainingLength = MAX_SERIALIZED_LENGTH;
+  let remainingBytes = MAX_SERIALIZED_BYTES;
   for (const query of candidates.slice(0, MAX_QUERY_COUNT)) {
-    const { length } = JSON.stringify(query);
-    if (length <= remainingLength) {
+    const { byteLength } = new TextEncoder().encode(JSON.stringify(query));
+    if (byteLength <= remainingBytes) {
       queries.push(query);
-      remainingLength -= length;
+      remainingBytes -= byteLength;
     }
   }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });

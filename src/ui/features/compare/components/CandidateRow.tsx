@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ListedPlayer } from '@data/api/types';
+import { Glyph } from '@ui/shared/components/display/Glyph';
 import { RowFigure } from '@ui/shared/components/display/RowFigure';
 import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
 import { PlayerBadges } from '@ui/shared/components/football/PlayerBadges';
@@ -16,7 +17,6 @@ export function CandidateRow({ player, onPress }: { player: ListedPlayer; onPres
     player.clubShortName,
     player.position,
     t('freeAgents:form', { form: formatMetric(player, 'form') }),
-    player.isLocked && t('freeAgents:locked'),
   ];
 
   return (
@@ -24,10 +24,16 @@ export function CandidateRow({ player, onPress }: { player: ListedPlayer; onPres
       aria-label={joinPhrases(
         t('picker.choose', { name: describePlayer(player) }),
         ...details,
+        player.isLocked && t('player:ownership.locked'),
         `${caption} ${projection}`,
       )}
       title={player.name}
-      titleTrailing={<PlayerBadges player={player} />}
+      titleTrailing={
+        <>
+          <PlayerBadges player={player} />
+          {player.isLocked && <Glyph name="lock" size={14} />}
+        </>
+      }
       subtitle={joinDetails(...details)}
       leading={<ClubShirt clubShortName={player.clubShortName} size={32} />}
       trailing={<RowFigure value={projection} caption={caption} />}

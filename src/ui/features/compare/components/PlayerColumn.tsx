@@ -18,6 +18,8 @@ import type { Tone } from '@ui/shared/theme/palette';
 import { SPACING } from '@ui/shared/theme/tokens';
 import { usePalette } from '@ui/shared/theme/usePalette';
 
+const UPCOMING_GAMEWEEK_COUNT = 3;
+
 interface PlayerColumnProps {
   player: PlayerDetail;
   tone: Tone;
@@ -50,12 +52,15 @@ export function PlayerColumn({ player, tone, onSwap }: PlayerColumnProps) {
         <Typography variant="caption" color="textSecondary" align="center">
           {joinDetails(player.clubShortName, player.position)}
         </Typography>
-        <Typography variant="caption" color="neutral" align="center" numberOfLines={2}>
+        <Typography variant="caption" color="neutral" align="center" numberOfLines={1}>
           {ownership.label}
         </Typography>
       </Touchable>
       <View style={styles.fixtures}>
-        <UpcomingChips upcoming={player.upcoming} justify="center" />
+        <UpcomingChips
+          upcoming={player.upcoming.slice(0, UPCOMING_GAMEWEEK_COUNT)}
+          justify="center"
+        />
       </View>
       <Button
         variant="secondary"

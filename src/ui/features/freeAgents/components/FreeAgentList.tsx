@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ListedPlayer, PlayerList, PlayerSort } from '@data/api/types';
@@ -36,14 +36,13 @@ export function FreeAgentList({ resource, filter, selection, onClearFilter }: Fr
   const openPlayer = useOpenPlayer();
   const listRef = useRef<FlashListRef<ListedPlayer>>(null);
   const [sort, setSort] = useState<PlayerSort>('form');
-  const searchText = useDeferredValue(filter.searchText ?? '');
-  const { position } = filter;
+  const { position, searchText } = filter;
   const { players } = resource.data;
   const emptyState = players.length === 0 ? 'noPlayers' : 'noMatches';
 
   const visiblePlayers = useMemo(() => {
     const candidates = players.filter(player => position === null || player.position === position);
-    return sortByMetric(filterByName(candidates, searchText), sort);
+    return sortByMetric(filterByName(candidates, searchText ?? ''), sort);
   }, [players, position, searchText, sort]);
 
   useEffect(() => {

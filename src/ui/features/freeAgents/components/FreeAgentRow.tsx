@@ -1,28 +1,16 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { ListedPlayer, PlayerSort } from '@data/api/types';
-import { Badge } from '@ui/shared/components/display/Badge';
-import { RowFigure } from '@ui/shared/components/display/RowFigure';
-import { Typography } from '@ui/shared/components/display/Typography';
-import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
-import { FeaturedBadge, PlayerBadges } from '@ui/shared/components/football/PlayerBadges';
-import { UpcomingChips } from '@ui/shared/components/football/UpcomingChips';
+import type { ListedPlayer } from '@data/api/types';
 import { WatchToggle } from '@ui/shared/components/football/WatchToggle';
-import { Inline } from '@ui/shared/components/layout/Inline';
 import { RowFrame } from '@ui/shared/components/layout/RowFrame';
-import { formatMetric } from '@ui/shared/format/playerMetrics';
-import { joinDetails } from '@ui/shared/format/text';
-import { SPACING, TOUCH_TARGET_SIZE } from '@ui/shared/theme/tokens';
-import { describeFreeAgent, listFreeAgentDetails } from '../format/freeAgent';
+import { SPACING } from '@ui/shared/theme/tokens';
+import { describeFreeAgent } from '../format/freeAgent';
 import { useRowGestures } from '../hooks/useRowGestures';
+import { FreeAgentSummary, type FreeAgentSummaryProps } from './FreeAgentSummary';
 
-const SHIRT_SIZE = 32;
-
-interface FreeAgentRowProps {
-  player: ListedPlayer;
-  sort: PlayerSort;
+interface FreeAgentRowProps extends FreeAgentSummaryProps {
   isSelected: boolean;
   isWatched: boolean;
   onPress: (playerId: number) => void;
@@ -39,7 +27,7 @@ export const FreeAgentRow = memo(function FreeAgentRow({
   onToggleSelection,
   onToggleWatch,
 }: FreeAgentRowProps) {
-  const { t } = useTranslation(['freeAgents', 'player']);
+  const { t } = useTranslation('freeAgents');
   const { longPress, pressHandlers } = useRowGestures(player.id, onPress, onToggleSelection);
   const selectionLabel = t(isSelected ? 'selection.remove' : 'selection.add');
 
@@ -56,41 +44,7 @@ export const FreeAgentRow = memo(function FreeAgentRow({
             style={styles.row}
             {...pressHandlers}
           >
-            <View style={styles.shirt}>
-              <ClubShirt clubShortName={player.clubShortName} size={SHIRT_SIZE} />
-            </View>
-            <View style={styles.lines}>
-              <Inline gap="xs" style={styles.summary}>
-                <View style={styles.text}>
-                  <Inline gap="xs">
-                    <Typography variant="labelLarge" numberOfLines={1}>
-                      {player.name}
-                    </Typography>
-                    <Typography variant="chip" color="textSecondary">
-                      {player.position}
-                    </Typography>
-                    <PlayerBadges player={player} />
-                  </Inline>
-                  <Typography variant="caption" color="textSecondary">
-                    {joinDetails(...listFreeAgentDetails(player, sort))}
-                  </Typography>
-                </View>
-                <RowFigure
-                  value={formatMetric(player, sort)}
-                  caption={t(`player:metrics.${sort}`)}
-                />
-              </Inline>
-              <UpcomingChips upcoming={player.upcoming} />
-              {player.featuredReason !== null && (
-                <BadgeNote badge={<FeaturedBadge />} text={player.featuredReason} />
-              )}
-              {player.isLocked && (
-                <BadgeNote
-                  badge={<Badge tone="neutral" glyph="lock" label={t('locked')} />}
-                  text={t('lockedUntil')}
-                />
-              )}
-            </View>
+            <FreeAgentSummary player={player} sort={sort} />
           </RowFrame>
         </View>
       </GestureDetector>
@@ -105,24 +59,7 @@ export const FreeAgentRow = memo(function FreeAgentRow({
   );
 });
 
-function BadgeNote({ badge, text }: { badge: ReactNode; text: string }) {
-  return (
-    <Inline style={styles.note}>
-      {badge}
-      <Typography variant="caption" color="neutral" style={styles.text}>
-        {text}
-      </Typography>
-    </Inline>
-  );
-}
-
-// The star overlays the first line only, which leaves the row's full width to the fixtures.
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', gap: 10, paddingRight: SPACING.xs },
-  shirt: { marginTop: SPACING.xs },
-  lines: { flex: 1, gap: SPACING.xxs },
-  summary: { alignItems: 'flex-start', paddingRight: TOUCH_TARGET_SIZE - SPACING.xs },
-  text: { flex: 1 },
-  note: { marginTop: SPACING.xs },
   watchToggle: { position: 'absolute', top: SPACING.sm, right: 0 },
 });

@@ -31,6 +31,7 @@ export function useRowGestures(
       if (!isLongPressRef.current) {
         onPress(playerId);
       }
+      isLongPressRef.current = false;
     },
   };
 

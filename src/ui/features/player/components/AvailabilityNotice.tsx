@@ -20,13 +20,18 @@ export function AvailabilityNotice({ player }: { player: PlayerDetail }) {
   const { getCurrentTime } = useDataLayer().services;
   const { status, chanceOfPlaying: percent, news, newsAddedAt } = player;
   const chance = status === 'doubtful' && percent !== null && t('chanceOfPlaying', { percent });
-  const newsTime = newsAddedAt !== null && formatNearbyTime(newsAddedAt, getCurrentTime());
+  const hasNews = news !== '';
 
   return (
     <Notice
       {...APPEARANCE_BY_STATUS[status]}
       title={joinDetails(t(`common:playerStatus.${status}`), chance)}
-      message={news === '' ? undefined : joinDetails(news, newsTime)}
+      message={hasNews ? news : undefined}
+      detail={
+        hasNews && newsAddedAt !== null
+          ? formatNearbyTime(newsAddedAt, getCurrentTime())
+          : undefined
+      }
     />
   );
 }

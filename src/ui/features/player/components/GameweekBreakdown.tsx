@@ -44,6 +44,7 @@ export function GameweekBreakdown({ played, isCurrent }: GameweekBreakdownProps)
 function FixtureBreakdown({ fixture, isCurrent }: { fixture: PlayerFixture; isCurrent: boolean }) {
   const { t } = useTranslation('player', { keyPrefix: 'breakdown' });
   const { state, minute, goalsFor, goalsAgainst, kickoffAt, breakdown } = fixture;
+  const lines = breakdown.filter(line => line.value !== 0 || line.points !== 0);
   const score =
     goalsFor !== null && goalsAgainst !== null && formatScorePair(goalsFor, goalsAgainst);
 
@@ -62,10 +63,10 @@ function FixtureBreakdown({ fixture, isCurrent }: { fixture: PlayerFixture; isCu
           </Typography>
         )}
       </Inline>
-      {breakdown.map((line, index) => (
+      {lines.map((line, index) => (
         <PointsLine key={index} line={line} />
       ))}
-      {breakdown.length === 0 && state !== 'scheduled' && (
+      {lines.length === 0 && state !== 'scheduled' && (
         <Typography variant="bodySmall" color="textSecondary">
           {t(state === 'finished' ? 'didNotPlay' : 'notOnYet')}
         </Typography>

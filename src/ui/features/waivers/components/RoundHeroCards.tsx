@@ -10,7 +10,7 @@ import { Inline } from '@ui/shared/components/layout/Inline';
 import { formatDateTime, formatNearbyTime, formatWeekdayTime } from '@ui/shared/format/dates';
 import { formatOrdinal } from '@ui/shared/format/numbers';
 import { MISSING_VALUE } from '@ui/shared/format/playerMetrics';
-import { joinPhrases } from '@ui/shared/format/text';
+import { joinDetails, joinPhrases } from '@ui/shared/format/text';
 import { useActiveTeam } from '@ui/shared/hooks/useActiveTeam';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
 import { SPACING } from '@ui/shared/theme/tokens';
@@ -57,14 +57,9 @@ export function CountdownCard({
           />
         ))}
       </Inline>
-      <Inline gap="xs" justify="center" style={styles.schedule}>
-        <Typography variant="bodySmall">{deadline}</Typography>
-        {order && (
-          <Typography variant="labelSmall" color="primary">
-            {order}
-          </Typography>
-        )}
-      </Inline>
+      <Typography variant="labelSmall" align="center">
+        {joinDetails(deadline, order)}
+      </Typography>
     </HeroCard>
   );
 }
@@ -134,6 +129,5 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
   spaced: { gap: SPACING.sm },
   wrapped: { flexWrap: 'wrap' },
-  countdown: { width: '100%', maxWidth: 280 },
-  schedule: { flexWrap: 'wrap', columnGap: SPACING.md, marginTop: SPACING.md },
+  countdown: { width: '100%', maxWidth: 280, marginBottom: SPACING.md },
 });

@@ -98,7 +98,7 @@ function SuggestionRow({ suggestion, onPress }: SuggestionRowProps) {
 
   return (
     <RowFrame aria-label={label} onPress={onPress} style={styles.row}>
-      <Inline gap="md">
+      <Inline>
         <ClubShirt clubShortName={inPlayer.clubShortName} size={34} />
         <View style={styles.names}>
           <Inline gap="xs">
@@ -113,7 +113,7 @@ function SuggestionRow({ suggestion, onPress }: SuggestionRowProps) {
           <Inline gap="xs">
             <Glyph name="arrow-down-bold" size={13} color="danger" />
             <Typography variant="bodySmall" color="neutral" numberOfLines={1}>
-              {t('drop', { name: outPlayer.name })}
+              {outPlayer.name}
             </Typography>
             <PlayerBadges player={outPlayer} />
           </Inline>

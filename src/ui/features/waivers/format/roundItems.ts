@@ -35,7 +35,7 @@ interface RoundListOptions {
 const COLLAPSED_ROW_COUNTS: Record<RoundSection, number> = {
   contestedPick: 3,
   impact: 4,
-  claim: 12,
+  claim: 15,
   signing: 6,
   trade: 6,
 };
@@ -68,6 +68,11 @@ function selectRows(
   return section === 'claim' ? rows : [...ownRows, ...otherRows];
 }
 
+/** Returns every row unless collapsing would hide more rows than it shows. */
+function collapseRows(rows: RoundRow[], rowCount: number): RoundRow[] {
+  return rows.length > 2 * rowCount ? rows.slice(0, rowCount) : rows;
+}
+
 function buildSection(
   section: RoundSection,
   allRows: RoundRow[],
@@ -78,7 +83,7 @@ function buildSection(
     return [];
   }
   const isExpanded = options.scope === 'own' || options.expandedSections.includes(section);
-  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNTS[section]);
+  const visibleRows = isExpanded ? rows : collapseRows(rows, COLLAPSED_ROW_COUNTS[section]);
   const items: RoundItem[] = [
     { type: 'heading', key: `${section}-heading`, section },
     ...visibleRows.map((row, index) => ({

@@ -21,7 +21,7 @@ export const compare = {
     action: 'Browse free agents',
   },
   picker: {
-    title: 'Compare {{name}} with…',
+    title: 'Compare with {{name}}',
     searchLabel: 'Search all positions',
     choose: 'Choose {{name}}',
     squad: 'Your squad',

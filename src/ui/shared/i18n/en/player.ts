@@ -10,7 +10,7 @@ export const player = {
     own: 'In your squad',
     rival: 'Owned by {{teamName}}',
     free: 'Free agent',
-    locked: 'Locked until the next waivers',
+    locked: 'Locked until waivers',
   },
   watch: 'Watch {{name}}',
   unwatch: 'Stop watching {{name}}',

@@ -26,9 +26,8 @@ export const waivers = {
   },
   suggestions: {
     title: 'Suggested claims',
-    drop: 'Drop {{name}}',
     fallback: 'Fallback:\u00A0{{name}}.',
-    period: 'pts, next 3',
+    period: 'Next 3',
     label: 'Claim {{inName}} for {{outName}}',
     gainLabel: '{{gain}} points over three gameweeks',
     hint: 'Tap a claim to compare the two players. Make your claims in the draft game.',
@@ -76,7 +75,7 @@ export const waivers = {
     },
     noClaims: {
       title: 'No claims this gameweek',
-      message: 'Nobody in your league put in a waiver claim.',
+      message: 'Nobody in your league put in a claim.',
     },
     noOwnMoves: {
       title: 'You made no moves',

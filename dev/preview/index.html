@@ -39,6 +39,12 @@
         display: flex;
         height: 100dvh;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, a virtualised list
+         measures its rows as empty and mounts them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #loading {
         margin: auto;
         color: #94a3b8;

@@ -28,6 +28,18 @@ it('opens the Alerts tab', async () => {
   expect(screen.getByRole('heading', { name: 'Alerts' })).toBeOnTheScreen();
 });
 
+it("opens a gameweek's waivers", async () => {
+  await tapNotification('draftside://team/101/waivers/21');
+
+  expect(screen.getByRole('heading', { name: 'Waivers' })).toBeOnTheScreen();
+});
+
+it('opens a player', async () => {
+  await tapNotification('draftside://team/101/player/501');
+
+  expect(screen.getByRole('heading', { name: /Okonkwo/ })).toBeOnTheScreen();
+});
+
 it('opens the link of the notification that launched the app', async () => {
   await renderApp({ teams: TEAMS, initialLink: REVIEW_LINK });
 

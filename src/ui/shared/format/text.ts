@@ -1,3 +1,5 @@
+const NO_BREAK_SPACE = '\u00A0';
+
 type OptionalPart = string | false | null | undefined;
 
 /** "BOU · DEF", skipping absent parts. */
@@ -8,6 +10,10 @@ export function joinDetails(...parts: OptionalPart[]): string {
 /** One sentence for a screen reader, skipping absent parts. */
 export function joinPhrases(...parts: OptionalPart[]): string {
   return parts.filter(Boolean).join(', ');
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** The first letter or digit of the first two words; the first code point if there is none. */

@@ -1,4 +1,4 @@
-export interface ClubKit {
+interface ClubKit {
   body: string;
   sleeves: string;
   collar: string;

@@ -8,6 +8,7 @@ import {
   buildStatLine,
 } from '../../../../../dev/inMemoryApi/fixtures/matchup';
 import { buildTeam } from '../../../../../dev/inMemoryApi/fixtures/teams';
+import { pressButton } from '../../../../../tests/support/renderApp';
 import { renderMatchup } from '../../../../../tests/support/renderMatchup';
 
 const SUNDAY_FIXTURE = buildPlayerFixture({
@@ -52,6 +53,14 @@ describe('a player row', () => {
     expect(getRow('Harbour 2')).toHaveAccessibleName(
       "Harbour 2, 10 points, Done · 90', 1 goal, 2 bonus, provisional, Harbour Rovers",
     );
+  });
+
+  it('opens Player Detail', async () => {
+    await renderMatchup(buildMatchupWithPlayers({ 2: { id: 501, name: 'Okonkwo' } }));
+
+    await pressButton(/^Okonkwo,/);
+
+    expect(screen.getByRole('heading', { name: /Okonkwo/ })).toBeOnTheScreen();
   });
 
   it('marks a player gained through waivers', async () => {

@@ -160,6 +160,15 @@ describe('outside the season', () => {
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
   });
 
+  it('leads to Free Agents before the draft', async () => {
+    const team = buildMatchupTeam(USER_TEAM, { players: [] });
+    await renderMatchup(buildMatchup({ seasonPhase: 'notDrafted', team }));
+
+    await pressButton('Scout players');
+
+    expect(screen.getByRole('heading', { name: 'Free Agents' })).toBeOnTheScreen();
+  });
+
   it('keeps the last result when the season is over', async () => {
     await renderMatchup(buildMatchup({ seasonPhase: 'seasonOver', state: 'final' }));
 

@@ -8,7 +8,7 @@ import { Card } from '@ui/shared/components/layout/Card';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { formatOrdinal } from '@ui/shared/format/numbers';
 import { describeRank } from '@ui/shared/format/standings';
-import { joinPhrases } from '@ui/shared/format/text';
+import { joinPhrases, preventLineBreaks } from '@ui/shared/format/text';
 
 export function SummaryTiles({ review }: { review: Review }) {
   const { t } = useTranslation('review');
@@ -17,7 +17,9 @@ export function SummaryTiles({ review }: { review: Review }) {
     pointsBehindLeader === 0
       ? t('levelWithLeader')
       : t('behindLeader', { count: pointsBehindLeader });
-  const benchScores = benchPlayers.map(({ name, points }) => `${name} ${points}`);
+  const benchScores = benchPlayers.map(({ name, points }) =>
+    preventLineBreaks(`${name} ${points}`),
+  );
 
   return (
     <Inline gap="md" style={styles.tiles}>

@@ -8,7 +8,7 @@ import { ListCard } from '@ui/shared/components/layout/Card';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { RowFrame } from '@ui/shared/components/layout/RowFrame';
 import { describePlayer, describeStat } from '@ui/shared/format/players';
-import { joinDetails, joinPhrases } from '@ui/shared/format/text';
+import { joinDetails, joinPhrases, preventLineBreaks } from '@ui/shared/format/text';
 
 /** The stats that earned points; minutes only when nothing else did. */
 function listHighlights({ breakdown }: ReviewPlayer): string[] {
@@ -45,7 +45,7 @@ export function TopScorerCard({ player, onSelectPlayer }: TopScorerCardProps) {
             <PlayerBadges player={player} />
           </Inline>
           <Typography variant="caption" color="textSecondary">
-            {joinDetails(...highlights)}
+            {joinDetails(...highlights.map(preventLineBreaks))}
           </Typography>
         </View>
         <Typography variant="figureHuge" color="primary">

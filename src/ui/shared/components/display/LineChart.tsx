@@ -9,7 +9,7 @@ const MARGIN = { top: 8, right: 8, bottom: 22, left: 30 };
 const LABEL_FONT_SIZE = 11;
 const MAX_CENTERED_EDGE_LABEL_LENGTH = 2;
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
 }

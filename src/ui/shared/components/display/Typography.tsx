@@ -5,7 +5,7 @@ import { usePalette } from '@ui/shared/theme/usePalette';
 
 const MAX_FONT_SCALE = 1.5;
 
-export interface TypographyProps extends TextProps {
+interface TypographyProps extends TextProps {
   variant?: TextVariant;
   color?: ContentColor;
   align?: TextStyle['textAlign'];

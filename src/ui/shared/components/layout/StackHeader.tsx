@@ -26,7 +26,7 @@ export function StackHeader({ title, trailing }: StackHeaderProps) {
   );
 }
 
-export function BackControl() {
+function BackControl() {
   const { t } = useTranslation();
   const navigation = useNavigation();
 

@@ -43,12 +43,18 @@ function markAsCachedCopy(query: StoredQuery): StoredQuery {
   };
 }
 
+/** In UTF-8, a non-ASCII code unit takes at most 3 bytes. */
+function getMaxByteLength(text: string): number {
+  const nonAsciiCount = text.match(/[\u0080-\uFFFF]/g)?.length ?? 0;
+  return text.length + 2 * nonAsciiCount;
+}
+
 function serializeCache(client: PersistedClient): string {
   const candidates = client.clientState.queries.map(markAsCachedCopy).sort(compareByPriority);
   const queries: StoredQuery[] = [];
   let remainingBytes = MAX_SERIALIZED_BYTES;
   for (const query of candidates.slice(0, MAX_QUERY_COUNT)) {
-    const { byteLength } = new TextEncoder().encode(JSON.stringify(query));
+    const byteLength = getMaxByteLength(JSON.stringify(query));
     if (byteLength <= remainingBytes) {
       queries.push(query);
       remainingBytes -= byteLength;

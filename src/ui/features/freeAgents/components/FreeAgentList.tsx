@@ -76,6 +76,7 @@ export function FreeAgentList({ resource, filter, selection, onClearFilter }: Fr
         <View style={styles.header}>
           <FreshnessNotice freshness={resource.freshness} />
           <SegmentedControl
+            aria-label={t('sortOrder')}
             options={SORTS.map(value => ({ value, label: t(`player:metrics.${value}`) }))}
             value={sort}
             onChange={setSort}

@@ -8,17 +8,19 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  'aria-label'?: string;
 }
 
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  'aria-label': accessibleLabel,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={styles.track}>
+    <View role="tablist" aria-label={accessibleLabel} style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UpcomingFixture } from '@data/api/types';
+import { describeFixture } from '@ui/shared/format/fixtures';
 import { DIFFICULTY_COLORS } from '@ui/shared/theme/palette';
 import { RADII, SPACING } from '@ui/shared/theme/tokens';
 import { usePalette } from '@ui/shared/theme/usePalette';
@@ -15,15 +16,12 @@ export function DifficultyChip({ fixture }: { fixture: UpcomingFixture }) {
     background: palette.surfaceVariant,
     text: palette.text,
   };
-  const venueLabel = t(isHome ? 'fixture.homeLabel' : 'fixture.awayLabel', { opponent });
-  const label =
-    difficulty === null ? venueLabel : t('fixture.ratedLabel', { fixture: venueLabel, difficulty });
 
   return (
     <View
       accessible
       role="img"
-      aria-label={label}
+      aria-label={describeFixture(fixture)}
       style={[styles.chip, { backgroundColor: background }]}
     >
       <Typography variant="chip" style={{ color: text }}>

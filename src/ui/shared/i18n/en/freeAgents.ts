@@ -1,6 +1,7 @@
 export const freeAgents = {
   allPositions: 'All',
   positionFilter: 'Position',
+  sortOrder: 'Sort by',
   openSearch: 'Search players',
   closeSearch: 'Close search',
   searchLabel: 'Player name',

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { focusManager, type QueryClient } from '@tanstack/react-query';
 import type { PushEvent, Unsubscribe } from '@domain/pushService';
 import type { Alert, ServerMessage } from '../api/types';
 import type { ApiQueries } from '../queries/apiQueries';
@@ -45,11 +45,18 @@ export function createSyncEngine(dependencies: Dependencies) {
     }
   }
 
+  /** The stored watchlist holds each player's owner, and the open screen may show it. */
+  async function refreshOwnership(): Promise<void> {
+    await profileSync.synchronize();
+    if (focusManager.isFocused()) {
+      await queryClient.refetchQueries({ type: 'active' });
+    }
+  }
+
   async function handleAlert(alert: Alert): Promise<void> {
     await alerts.receiveAlert(alert);
-    // The stored watchlist holds each player's owner.
     if (alert.kind === 'watchlist') {
-      await profileSync.synchronize();
+      await refreshOwnership();
     }
   }
 

@@ -73,6 +73,11 @@ export default defineConfig(
   },
   { files: ['{src,dev,tests}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['src/**'], rules: { 'no-console': 'error' } },
+  {
+    // Playwright reads a fixture's dependencies from its destructured first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   restrictImports('src/ui/app', []),
   restrictImports('src/ui/features', [APP, FEATURES, OUTSIDE_FEATURE]),
   restrictImports('src/ui/shared', [APP, FEATURES]),

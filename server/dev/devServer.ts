@@ -27,6 +27,8 @@ const LOCAL_FEED_DEFAULTS = {
 interface DevServerOptions {
   feedSource: string | undefined;
   clockRate: number;
+  /** Takes precedence over the process's environment variables. */
+  environment?: Record<string, string>;
 }
 
 /** Opening a team adds its league to the search index ahead of the index job. */
@@ -37,8 +39,8 @@ async function openSuggestedTeams({ suggestedTeams }: DevFeed, apiUrl: string) {
 }
 
 /** Starts the production server with its stand-ins, and the controls on the next port. */
-export async function startDevServer({ feedSource, clockRate }: DevServerOptions) {
-  const databaseUrl = getConfiguredDatabaseUrl();
+export async function startDevServer({ feedSource, clockRate, environment }: DevServerOptions) {
+  const databaseUrl = environment?.DATABASE_URL ?? getConfiguredDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl);
 
@@ -50,6 +52,7 @@ export async function startDevServer({ feedSource, clockRate }: DevServerOptions
   const config = parseConfig({
     ...(feed.kind === 'live' ? {} : LOCAL_FEED_DEFAULTS),
     ...process.env,
+    ...environment,
     ...createServerEnvironment({ databaseUrl, feed, smtpUrl: inbox.url }),
   });
   const server = createServer(config, {
@@ -79,6 +82,9 @@ export async function startDevServer({ feedSource, clockRate }: DevServerOptions
   return {
     apiUrl,
     controlsUrl: controls.url,
+    clock,
+    feed,
+    inbox,
     teamNames: feed.suggestedTeams.map(team => team.teamName),
     async stop() {
       await controls.stop();

@@ -28,7 +28,7 @@ export async function registerDeviceWithTeams(
  * The result is the session, and a client that sends its token.
  */
 export async function signIn(
-  { clock, inbox }: TestServer,
+  { clock, inbox }: Pick<TestServer, 'clock' | 'inbox'>,
   client: ApiClient,
   email = createEmail(),
 ) {

@@ -16,6 +16,8 @@ import { useChangeEffect } from '../hooks/useChangeEffect';
 
 const PINNED_HEIGHT = 50;
 const COLLAPSE_THRESHOLD_HEIGHT = 120;
+/** Hides the hairline of the header that a fractional scroll offset leaves uncovered. */
+const ROUNDING_OVERLAP = 1;
 const STICKY_INDICES = [1];
 
 interface CollapsingLayoutProps {
@@ -49,7 +51,7 @@ export function CollapsingLayout({
   const trackScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
 
   const collapseStyle = useAnimatedStyle(() => {
-    const height = Math.max(headerHeight - scrollOffset.get(), PINNED_HEIGHT);
+    const height = Math.max(headerHeight - scrollOffset.get() + ROUNDING_OVERLAP, PINNED_HEIGHT);
     const isCollapsed = isScrolled && height < COLLAPSE_THRESHOLD_HEIGHT;
     return { height, opacity: withTiming(isCollapsed ? 1 : 0, { duration: DURATIONS_MS.fast }) };
   });

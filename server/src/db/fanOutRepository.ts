@@ -85,7 +85,8 @@ export async function listSquadMoves(
     database,
     sql`
     select league_id as "leagueId",
-      jsonb_path_query_array(transactions::jsonb, ${path}) as transactions,
+      case when transactions is not null
+        then coalesce(transactions -> ${gameweek}::text, '[]') end as transactions,
       jsonb_path_query_array(trades::jsonb, ${path}) as trades
     from leagues where season = ${season} and league_id = any(${sql.param(leagueIds)})`,
   );

@@ -1,8 +1,15 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { groupBy, omit } from 'es-toolkit';
 import type { StoredLeague } from '../domain/ingestion/leagueFreshness.js';
 import { indexByEntryId } from '../domain/ingestion/lineups.js';
-import type { LeagueGameweek, LeagueMatch, Lineup, Ownership } from '../domain/league.js';
+import type {
+  LeagueGameweek,
+  LeagueMatch,
+  LeagueWithTransactions,
+  Lineup,
+  Ownership,
+  Transaction,
+} from '../domain/league.js';
 import type { Database } from './database.js';
 import { defineTopic } from './notifications.js';
 import { leagues, leagueVersions, lineups } from './schema/leagues.js';
@@ -17,6 +24,8 @@ export interface LeagueVersion extends LeagueKey {
 }
 
 type LeagueRow = typeof leagues.$inferSelect;
+
+const SNAPSHOT_COLUMNS = omit(getTableColumns(leagues), ['transactions']);
 
 export const leagueChangedTopic = defineTopic<LeagueVersion>('leagueChanged');
 
@@ -41,7 +50,7 @@ function toReadColumns({ readAt, readPhaseKey, readSeasonVersion }: StoredLeague
   return { readAt: new Date(readAt), readPhaseKey, readSeasonVersion };
 }
 
-function toStoredLeague(row: LeagueRow): StoredLeague {
+function toStoredLeague(row: Omit<LeagueRow, 'transactions'>): StoredLeague {
   const matches = Object.values(row.matchesByGameweek).flat();
   const owners = row.squads.flatMap(([entryId, playerIds]) =>
     playerIds.map(playerId => [playerId, entryId] as const),
@@ -58,7 +67,6 @@ function toStoredLeague(row: LeagueRow): StoredLeague {
         ownerByPlayerId: new Map(owners),
         lockedPlayerIds: new Set(row.lockedPlayerIds),
       },
-      transactions: row.transactions,
       trades: row.trades,
       standingsGameweek: row.standingsGameweek,
       settledGameweek: row.settledGameweek,
@@ -73,8 +81,31 @@ export async function lockLeague(transaction: Database, { season, leagueId }: Le
 }
 
 export async function findLeague(database: Database, key: LeagueKey) {
-  const [row] = await database.select().from(leagues).where(matchLeague(key));
+  const [row] = await database.select(SNAPSHOT_COLUMNS).from(leagues).where(matchLeague(key));
   return row && toStoredLeague(row);
+}
+
+/** With the whole season's transactions, which are several times the size of the rest. */
+export async function findLeagueWithTransactions(
+  database: Database,
+  key: LeagueKey,
+): Promise<StoredLeague<LeagueWithTransactions> | undefined> {
+  const [row] = await database.select().from(leagues).where(matchLeague(key));
+  if (!row) {
+    return undefined;
+  }
+  const stored = toStoredLeague(row);
+  const transactions = row.transactions && Object.values(row.transactions).flat();
+  return { ...stored, snapshot: { transactions, ...stored.snapshot } };
+}
+
+/** Resolves to null if the feed has not supplied the league's transactions. */
+export async function listTransactions(database: Database, key: LeagueKey, gameweek: number) {
+  const [row] = await database
+    .select({ items: sql<Transaction[] | null>`${leagues.transactions} -> ${gameweek}::text` })
+    .from(leagues)
+    .where(and(matchLeague(key), isNotNull(leagues.transactions)));
+  return row ? (row.items ?? []) : null;
 }
 
 /** Allocates the league's next version and announces it to every process on commit. */
@@ -87,8 +118,11 @@ export async function announceNextVersion(transaction: Database, key: LeagueKey)
   return version;
 }
 
-export async function saveLeague(database: Database, stored: StoredLeague): Promise<void> {
-  const { league, ownership, ...columns } = stored.snapshot;
+export async function saveLeague(
+  database: Database,
+  stored: StoredLeague<LeagueWithTransactions>,
+): Promise<void> {
+  const { league, ownership, transactions, ...columns } = stored.snapshot;
   const { matches, standings, ...summary } = league;
   const row = {
     ...columns,
@@ -99,6 +133,7 @@ export async function saveLeague(database: Database, stored: StoredLeague): Prom
     lockedPlayerIds: [...ownership.lockedPlayerIds],
     standings,
     matchesByGameweek: groupBy(matches, match => match.gameweek),
+    transactions: transactions && groupBy(transactions, transaction => transaction.gameweek),
   };
   await database
     .insert(leagues)

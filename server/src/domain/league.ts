@@ -100,15 +100,13 @@ export interface Ownership {
   lockedPlayerIds: ReadonlySet<number>;
 }
 
-/** Immutable stored state of a league. Lineups are loaded separately, per gameweek. */
+/** Immutable stored state of a league. Lineups and transactions are loaded per gameweek. */
 export interface LeagueSnapshot {
   season: number;
   /** Increases with every stored change to the league, its lineups included. */
   version: number;
   league: League;
   ownership: Ownership;
-  /** Null when the feed has not supplied them. */
-  transactions: readonly Transaction[] | null;
   trades: readonly Trade[];
   /** The current gameweek when the league was read. */
   standingsGameweek: number | null;
@@ -116,6 +114,11 @@ export interface LeagueSnapshot {
   processedWaiverGameweek: number | null;
   /** The latest gameweek whose official results `league` includes. */
   settledGameweek: number | null;
+}
+
+export interface LeagueWithTransactions extends LeagueSnapshot {
+  /** Those of the loaded gameweeks. Null when the feed has not supplied any list. */
+  transactions: readonly Transaction[] | null;
 }
 
 /** The part of a league that scoring one gameweek needs. */

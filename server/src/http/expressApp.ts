@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
@@ -6,6 +7,7 @@ import { pinoHttp } from 'pino-http';
 import type { Config } from '../config.js';
 import type { Clock } from '../domain/clock.js';
 import { ApplicationError } from '../domain/errors.js';
+import { createCompression } from './compression.js';
 import { getLivenessContract, getReadinessContract } from './contracts/health.js';
 import { createErrorHandler, MAX_BODY_BYTES } from './errorHandler.js';
 import type { Route } from './route.js';
@@ -46,6 +48,17 @@ function createRateLimiter(requestsPerMinute: number): RequestHandler {
   });
 }
 
+/** Without the header, a phone's URL cache or a proxy may reuse a response without asking. */
+const requireRevalidation: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'private, no-cache');
+  next();
+};
+
+/** Express's default, SHA-1, takes longer than building a large response. */
+function computeEtag(body: Buffer | string): string {
+  return `W/"${body.length.toString(16)}-${crc32(body).toString(16)}"`;
+}
+
 export function createExpressApp({
   config,
   clock,
@@ -55,12 +68,15 @@ export function createExpressApp({
 }: ExpressAppOptions): Express {
   const app = express();
   app.set('trust proxy', config.TRUST_PROXY);
+  app.set('etag', computeEtag);
   app.use(
     createRequestLogger(logger),
     helmet(),
+    requireRevalidation,
     ...middleware,
     createRateLimiter(config.RATE_LIMIT_PER_MINUTE),
     express.json({ limit: MAX_BODY_BYTES }),
+    createCompression(),
   );
   for (const { contract, handler } of routes) {
     app[contract.method](contract.path.replace(/\{(\w+)\}/g, ':$1'), handler);

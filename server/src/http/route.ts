@@ -2,6 +2,7 @@ import type { Request, RequestHandler } from 'express';
 import type { z } from 'zod';
 import { ApplicationError } from '../domain/errors.js';
 import type { RouteContract } from './contract.js';
+import { serializeJson } from './jsonSerializer.js';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
@@ -45,7 +46,8 @@ export function createRoute<Contract extends RouteContract>(
         body: parseInput(contract.body, request.body, 'body'),
         request,
       } as RouteInput<Contract>;
-      response.json(await handleRequest(input));
+      const body = serializeJson(await handleRequest(input));
+      response.type('json').send(body);
     },
   };
 }

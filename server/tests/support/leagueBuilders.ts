@@ -2,7 +2,7 @@ import type {
   League,
   LeagueEntry,
   LeagueMatch,
-  LeagueSnapshot,
+  LeagueWithTransactions,
   OfficialStanding,
   Ownership,
   Trade,
@@ -99,7 +99,9 @@ export function buildOwnership(
   return { ownerByPlayerId: new Map(ownerEntries), lockedPlayerIds: new Set(lockedPlayerIds) };
 }
 
-export function buildLeagueSnapshot(overrides: Partial<LeagueSnapshot> = {}): LeagueSnapshot {
+export function buildLeagueSnapshot(
+  overrides: Partial<LeagueWithTransactions> = {},
+): LeagueWithTransactions {
   return {
     season: 2026,
     version: 1,

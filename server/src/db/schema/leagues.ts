@@ -38,9 +38,9 @@ export const leagues = pgTable(
     squads: json().$type<[entryId: number, playerIds: number[]][]>().notNull(),
     lockedPlayerIds: integer().array().notNull(),
     standings: json().$type<OfficialStanding[]>().notNull(),
-    /** Keyed so that a query can select one gameweek's matches. */
+    /** Keyed, like the transactions, so that a query can select one gameweek's. */
     matchesByGameweek: jsonb().$type<Record<number, LeagueMatch[]>>().notNull(),
-    transactions: json().$type<readonly Transaction[]>(),
+    transactions: jsonb().$type<Record<number, Transaction[]>>(),
     trades: json().$type<readonly Trade[]>().notNull(),
   },
   table => [primaryKey({ columns: [table.season, table.leagueId] })],

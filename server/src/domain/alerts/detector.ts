@@ -1,9 +1,9 @@
-import { listMissingEntryIds } from '../ingestion/lineups.js';
-import type { LeagueGameweek, LeagueSnapshot } from '../league.js';
+import { playsGameweek } from '../ingestion/lineups.js';
+import type { LeagueGameweek, LeagueWithTransactions } from '../league.js';
 import type { TeamAlert } from './teamAlert.js';
 
 /** One gameweek's moves. `transactions` is null when they are unknown. */
-export type SquadMoves = Pick<LeagueSnapshot, 'transactions' | 'trades'>;
+export type SquadMoves = Pick<LeagueWithTransactions, 'transactions' | 'trades'>;
 
 export interface AlertLeague extends LeagueGameweek {
   moves: SquadMoves;
@@ -11,10 +11,6 @@ export interface AlertLeague extends LeagueGameweek {
 
 /** Takes a league, and returns a function that lists the alerts of any of its teams. */
 export type AlertDetector = (league: AlertLeague) => (entryId: number) => TeamAlert[];
-
-export function playsGameweek(league: LeagueGameweek['league'], gameweek: number): boolean {
-  return listMissingEntryIds(league, gameweek, new Map()).length > 0;
-}
 
 /** Skips the leagues that have not drafted, or whose season does not include `gameweek`. */
 export function restrictToGameweek(gameweek: number, detectAlerts: AlertDetector): AlertDetector {

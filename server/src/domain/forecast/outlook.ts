@@ -1,5 +1,6 @@
-import { range, sumBy } from 'es-toolkit';
+import { groupBy, range, sumBy } from 'es-toolkit';
 import type { Ownership } from '../league.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 import type { Position, SeasonSnapshot } from '../season.js';
 import { predictEventRates } from './eventRates.js';
 import type { FixtureForecast, Forecast, PlayerForecast } from './forecast.js';
@@ -16,8 +17,6 @@ export interface PlayerOutlook extends PlayerForecast {
   /** Per match against an average opponent: the player's worth beyond the outlook. */
   pointsWhenFit: number;
 }
-
-const outlooksByForecast = new WeakMap<Forecast, ReadonlyMap<number, PlayerOutlook>>();
 
 /** The gameweeks in which a player signed now can score; fewer at the end of the season. */
 export function listOutlookGameweeks({ status, gameweeks }: SeasonSnapshot): number[] {
@@ -49,25 +48,25 @@ function projectOutlook(
 }
 
 /** By player id, best first. Computed once per forecast and shared by all leagues. */
-function getOutlooks(forecast: Forecast): ReadonlyMap<number, PlayerOutlook> {
-  let outlooks = outlooksByForecast.get(forecast);
-  if (!outlooks) {
-    const ranking = [...forecast.players.values()]
-      .map(playerForecast => projectOutlook(forecast, playerForecast))
-      .sort((left, right) => right.projectedPoints - left.projectedPoints);
-    outlooks = new Map(ranking.map(outlook => [outlook.player.id, outlook]));
-    outlooksByForecast.set(forecast, outlooks);
-  }
-  return outlooks;
-}
+const getOutlooks = memoizeWeakly((forecast: Forecast): ReadonlyMap<number, PlayerOutlook> => {
+  const ranking = [...forecast.players.values()]
+    .map(playerForecast => projectOutlook(forecast, playerForecast))
+    .sort((left, right) => right.projectedPoints - left.projectedPoints);
+  return new Map(ranking.map(outlook => [outlook.player.id, outlook]));
+});
+
+const getOutlooksByPosition = memoizeWeakly(
+  (forecast: Forecast): Partial<Record<Position, PlayerOutlook[]>> =>
+    groupBy([...getOutlooks(forecast).values()], ({ player }) => player.position),
+);
 
 export function getOutlookPoints(forecast: Forecast, playerId: number): number {
   return getOutlooks(forecast).get(playerId)?.projectedPoints ?? 0;
 }
 
 /** Best first. */
-export function rankPlayers(forecast: Forecast, position: Position): PlayerOutlook[] {
-  return [...getOutlooks(forecast).values()].filter(({ player }) => player.position === position);
+export function rankPlayers(forecast: Forecast, position: Position): readonly PlayerOutlook[] {
+  return getOutlooksByPosition(forecast)[position] ?? [];
 }
 
 /** Unflagged players who can be signed now, best first. */

@@ -1,13 +1,13 @@
 import { union } from 'es-toolkit';
 import type { FeedEvent, OwnershipChangedEvent } from '../feedEvents.js';
-import type { League, LeagueSnapshot, Ownership, Trade, Transaction } from '../league.js';
+import type { League, LeagueWithTransactions, Ownership, Trade, Transaction } from '../league.js';
 import type { SeasonSnapshot } from '../season.js';
 import { getElapsedMs, OLDER_RESPONSE_TIMEOUT_MS } from './cadence.js';
 import { getGamePhase, getPreviousGameweek, type StoredLeague } from './leagueFreshness.js';
 
 const EMPTY_OWNERSHIP: Ownership = { ownerByPlayerId: new Map(), lockedPlayerIds: new Set() };
 
-type LeagueContent = Omit<LeagueSnapshot, 'version'>;
+type LeagueContent = Omit<LeagueWithTransactions, 'version'>;
 
 /** One read of a league's endpoints. Null stands for 404. */
 export interface LeagueResponses {
@@ -37,7 +37,7 @@ function clearStaleGameweekPoints(league: League, season: SeasonSnapshot): Leagu
 export function buildLeagueContent(
   { league, ownership, transactions, trades }: LeagueResponses,
   season: SeasonSnapshot,
-  stored?: LeagueSnapshot,
+  stored?: LeagueWithTransactions,
 ): LeagueContent {
   const phase = getGamePhase(season);
   const hasOfficialResults = league.matches.every(
@@ -70,7 +70,11 @@ function countFinishedMatches({ league }: LeagueContent): number {
   return league.matches.filter(match => match.isFinished).length;
 }
 
-export function shouldDiscardLeague(content: LeagueContent, stored: StoredLeague, now: Date) {
+export function shouldDiscardLeague(
+  content: LeagueContent,
+  stored: StoredLeague<LeagueWithTransactions>,
+  now: Date,
+) {
   const isOlder =
     countFinishedMatches(content) < countFinishedMatches(stored.snapshot) ||
     (content.transactions?.length ?? 0) < (stored.snapshot.transactions?.length ?? 0);

@@ -8,8 +8,8 @@ type GamePhase = Pick<
   'standingsGameweek' | 'settledGameweek' | 'processedWaiverGameweek'
 >;
 
-export interface StoredLeague {
-  snapshot: LeagueSnapshot;
+export interface StoredLeague<Snapshot extends LeagueSnapshot = LeagueSnapshot> {
+  snapshot: Snapshot;
   readAt: IsoInstant;
   /** The game's phase at `readAt`. The snapshot's own phase lags it if a response did. */
   readPhaseKey: string;

@@ -1,10 +1,10 @@
 import { difference, sortBy } from 'es-toolkit';
-import type { LeagueSnapshot, Lineup, Substitution, Trade } from '../league.js';
+import type { LeagueWithTransactions, Lineup, Substitution, Trade } from '../league.js';
 import { POSITIONS, type Player, type Position, type SeasonSnapshot } from '../season.js';
 
 const DEFAULT_STARTER_COUNTS: Record<Position, number> = { GK: 1, DEF: 4, MID: 4, FWD: 2 };
 
-type SquadChanges = Pick<LeagueSnapshot, 'ownership' | 'transactions' | 'trades'>;
+type SquadChanges = Pick<LeagueWithTransactions, 'ownership' | 'transactions' | 'trades'>;
 
 interface SquadMove extends Substitution {
   gameweek: number;

@@ -1,8 +1,8 @@
-import type { LeagueSnapshot } from '../league.js';
+import type { LeagueWithTransactions } from '../league.js';
 
 /** The entry id that won each player in the waivers for `gameweek`, by player id. */
 export function indexWaiverGains(
-  transactions: LeagueSnapshot['transactions'],
+  transactions: LeagueWithTransactions['transactions'],
   gameweek: number,
 ): ReadonlyMap<number, number> {
   const acceptedClaims = (transactions ?? []).filter(

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import type { LeagueSnapshot, Trade, Transaction } from '../league.js';
+import type { LeagueWithTransactions, Trade, Transaction } from '../league.js';
 import { getGameweekProgress } from '../scoring/gameweekProgress.js';
 import type { Gameweek, SeasonSnapshot } from '../season.js';
 import {
@@ -46,7 +46,7 @@ function summarizeImpact(
 /** A league's moves for `gameweek`, with the impact of the previous gameweek's moves. */
 export function buildWaiverRound(
   season: SeasonSnapshot,
-  leagueSnapshot: LeagueSnapshot,
+  leagueSnapshot: LeagueWithTransactions,
   gameweek: Gameweek,
 ): WaiverRound {
   const transactions = leagueSnapshot.transactions ?? [];

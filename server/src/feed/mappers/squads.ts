@@ -38,8 +38,9 @@ export function mapOwnership({ element_status: statuses }: FeedElementStatus): O
   };
 }
 
+/** In gameweek order, which is also the order in which they are stored. */
 export function mapTransactions({ transactions }: FeedTransactions): Transaction[] {
-  return transactions.map(transaction => ({
+  return sortBy(transactions, ['event']).map(transaction => ({
     id: transaction.id,
     gameweek: transaction.event,
     entryId: transaction.entry,

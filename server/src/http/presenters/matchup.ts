@@ -1,43 +1,20 @@
-import { partition, round } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import type { z } from 'zod';
-import { projectPickPoints } from '../../domain/forecast/liveForecast.js';
 import { AVERAGE_ENTRY_ID } from '../../domain/league.js';
 import { listMatchupLineups } from '../../domain/matchup/leagueScores.js';
 import { getLiveMinute, getNextKickoff } from '../../domain/matchup/matchupClock.js';
 import { listPendingPoints } from '../../domain/matchup/pendingPoints.js';
 import { getWinRequirement } from '../../domain/matchup/winRequirement.js';
 import { compareByPosition } from '../../domain/scoring/formation.js';
-import { isLeftOut } from '../../domain/scoring/gameweekProgress.js';
-import type { ScoredLineup, ScoredPick } from '../../domain/scoring/scoredLineup.js';
+import type { ScoredLineup } from '../../domain/scoring/scoredLineup.js';
 import type { LeagueView } from '../../services/matchup/leagueView.js';
 import type { MatchupReport } from '../../services/matchup/matchupService.js';
 import type { matchupSchema } from '../contracts/matchup.js';
 import { presentOtherMatches, presentStanding, presentTeamScore } from './leagueTable.js';
-import { presentPlayerFixtures, presentPlayerSummary } from './playerSummary.js';
+import { presentPicks } from './picks.js';
 
 type MatchupResponse = z.output<typeof matchupSchema>;
 type TeamResponse = MatchupResponse['team'];
-
-// Spreads come last: on Node 20, adding keys after a leading spread is many times slower.
-function presentPick(
-  view: LeagueView,
-  entryId: number,
-  pick: ScoredPick,
-): TeamResponse['players'][number] {
-  const { player, playStatus } = pick;
-  return {
-    slot: pick.slot,
-    isCounted: pick.isCounted,
-    playStatus,
-    isLeftOut: isLeftOut(pick),
-    minutes: pick.minutes,
-    points: pick.points,
-    projectedPoints:
-      playStatus === 'done' ? null : round(projectPickPoints(view.liveForecast, pick), 1),
-    fixtures: presentPlayerFixtures(view.season, pick, view.scores.isSettled),
-    ...presentPlayerSummary(view.season, player, view.waiverGains.get(player.id) === entryId),
-  };
-}
 
 function presentTeam(
   view: LeagueView,
@@ -52,7 +29,7 @@ function presentTeam(
     isAverage: entryId === AVERAGE_ENTRY_ID,
     projectedScore,
     playersLeft,
-    players: orderedPicks.map(pick => presentPick(view, entryId, pick)),
+    players: presentPicks(view, entryId, orderedPicks),
     autoSubs,
     ...presentTeamScore(view, entryId),
   };

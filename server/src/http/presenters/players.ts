@@ -1,4 +1,6 @@
-import { pick, round, sortBy } from 'es-toolkit';
+import { memoize, pick, round, sortBy } from 'es-toolkit';
+import { memoizeWeakly } from '../../domain/memoizeWeakly.js';
+import { DEFAULT_STATUS, EMPTY_MARKET } from '../../domain/players/leagueMarket.js';
 import type { PlayerListing } from '../../domain/players/playerCatalog.js';
 import { createGameweekProgress } from '../../domain/scoring/gameweekProgress.js';
 import type { Fixture, GameweekStats, SeasonSnapshot } from '../../domain/season.js';
@@ -13,8 +15,11 @@ import type {
   listPlayersContract,
   listSuggestionsContract,
 } from '../contracts/players.js';
+import { shareRow } from '../jsonSerializer.js';
 import type { RouteResponse } from '../route.js';
 import { getClubShortName, presentPlayerFixtures, presentPlayerSummary } from './playerSummary.js';
+
+type RowContext = Pick<MarketContext, 'snapshot' | 'market'>;
 
 function presentUpcomingFixture(snapshot: SeasonSnapshot, clubId: number, fixture: Fixture) {
   const isHome = fixture.homeClubId === clubId;
@@ -28,20 +33,19 @@ function presentUpcomingFixture(snapshot: SeasonSnapshot, clubId: number, fixtur
 }
 
 function presentProjectedPlayer(
-  { snapshot, market }: MarketContext,
+  { snapshot, market }: RowContext,
   { player, projectedPoints }: PlayerListing,
 ) {
   return {
-    ...presentPlayerSummary(snapshot, player, market.getStatus(player.id).viaWaiver),
     projectedPoints: round(projectedPoints, 1),
+    ...presentPlayerSummary(snapshot, player, market.getStatus(player.id).viaWaiver),
   };
 }
 
-function presentListedPlayer(context: MarketContext, listing: PlayerListing) {
+function presentListedPlayer(context: RowContext, listing: PlayerListing) {
   const { player, cleanSheetProbability, upcoming } = listing;
   const { isLocked, featuredReason } = context.market.getStatus(player.id);
   return {
-    ...presentProjectedPlayer(context, listing),
     form: player.form,
     minutesSeason: player.minutesSeason,
     pointsSeason: player.pointsSeason,
@@ -55,8 +59,15 @@ function presentListedPlayer(context: MarketContext, listing: PlayerListing) {
         presentUpcomingFixture(context.snapshot, player.clubId, fixture),
       ),
     })),
+    ...presentProjectedPlayer(context, listing),
   };
 }
+
+const getDefaultRowPresenter = memoizeWeakly((snapshot: SeasonSnapshot) =>
+  memoize((listing: PlayerListing) =>
+    shareRow(presentListedPlayer({ snapshot, market: EMPTY_MARKET }, listing)),
+  ),
+);
 
 function presentPlayedGameweek(snapshot: SeasonSnapshot, playerId: number, stats: GameweekStats) {
   const progress = createGameweekProgress(snapshot.players, stats).getPlayerProgress(playerId);
@@ -71,9 +82,14 @@ function presentPlayedGameweek(snapshot: SeasonSnapshot, playerId: number, stats
 export function presentPlayerList(
   result: PlayerListResult,
 ): RouteResponse<typeof listPlayersContract> {
+  const presentDefaultRow = getDefaultRowPresenter(result.snapshot);
   return {
     updatedAt: result.updatedAt,
-    players: result.listings.map(listing => presentListedPlayer(result, listing)),
+    players: result.listings.map(listing =>
+      result.market.getStatus(listing.player.id) === DEFAULT_STATUS
+        ? presentDefaultRow(listing)
+        : presentListedPlayer(result, listing),
+    ),
   };
 }
 

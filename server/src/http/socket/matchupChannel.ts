@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import { ApplicationError } from '../../domain/errors.js';
 import type { LeagueReader, SeasonReader } from '../../services/game/gameReader.js';
 import type { matchupSchema } from '../contracts/matchup.js';
+import { serializeJson } from '../jsonSerializer.js';
 import { sendJson, type Connection, type ServerMessage } from './connection.js';
 
 /** The matchups computed between two turns of the event loop. */
@@ -41,7 +42,7 @@ export type MatchupChannel = ReturnType<typeof createMatchupChannel>;
 /** The checksum leaves out `updatedAt`, which advances with every poll. */
 function serializeMatchup({ updatedAt, ...content }: Matchup) {
   const message: ServerMessage = { type: 'matchup', matchup: { updatedAt, ...content } };
-  const json = Buffer.from(JSON.stringify(message));
+  const json = serializeJson(message);
   const contentOffset = json.indexOf(updatedAt) + updatedAt.length;
   return { json, checksum: crc32(json.subarray(contentOffset)) };
 }

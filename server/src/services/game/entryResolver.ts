@@ -25,6 +25,10 @@ export function createEntryResolver(
 ) {
   const leagueIds = new LRUCache<string, number>({ max: MAX_CACHED_ENTRY_COUNT });
 
+  function cacheEntries({ season, league }: LeagueSnapshot) {
+    league.entries.forEach(({ entryId }) => leagueIds.set(`${season}:${entryId}`, league.id));
+  }
+
   /** A manager can move to another league before the draft, so membership is checked. */
   async function findLeagueWithEntry(
     season: SeasonSnapshot,
@@ -36,9 +40,9 @@ export function createEntryResolver(
   }
 
   return async (season: SeasonSnapshot, entryId: number): Promise<LeagueSnapshot> => {
-    const cacheKey = `${season.season}:${entryId}`;
+    const cachedLeagueId = leagueIds.get(`${season.season}:${entryId}`);
     const knownLeagueId =
-      leagueIds.get(cacheKey) ?? (await findLeagueIdOfEntry(database, season.season, entryId));
+      cachedLeagueId ?? (await findLeagueIdOfEntry(database, season.season, entryId));
     let snapshot = await findLeagueWithEntry(season, knownLeagueId, entryId);
     if (!snapshot) {
       const upstreamLeagueId = await feed.fetchLeagueIdOfEntry(entryId, 'unknownId');
@@ -47,7 +51,9 @@ export function createEntryResolver(
     if (!snapshot) {
       throw new ApplicationError('teamNotFound', `Team ${entryId} is not in a draft league`);
     }
-    leagueIds.set(cacheKey, snapshot.league.id);
+    if (snapshot.league.id !== cachedLeagueId) {
+      cacheEntries(snapshot);
+    }
     return snapshot;
   };
 }

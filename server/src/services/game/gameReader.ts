@@ -1,5 +1,10 @@
 import type { LiveObservation } from '../../domain/feedEvents.js';
-import type { LeagueGameweek, LeagueSnapshot, Lineup } from '../../domain/league.js';
+import type {
+  LeagueGameweek,
+  LeagueSnapshot,
+  LeagueWithTransactions,
+  Lineup,
+} from '../../domain/league.js';
 import type { IsoInstant, SeasonSnapshot } from '../../domain/season.js';
 
 export interface SeasonState {
@@ -31,6 +36,11 @@ export interface LeagueReader {
    * Empty for a gameweek that the league does not play.
    */
   getLineups(leagueId: number, gameweek: number): Promise<ReadonlyMap<number, Lineup>>;
+  /** Adds the stored transactions of `gameweeks`. It never reads the feed. */
+  attachTransactions(
+    snapshot: LeagueSnapshot,
+    gameweeks: number[],
+  ): Promise<LeagueWithTransactions>;
   /** Calls `listener` in every process after a stored change to a league. */
   onLeagueChange(listener: (leagueId: number) => void): void;
 }

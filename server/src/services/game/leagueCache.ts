@@ -1,31 +1,39 @@
 import { LRUCache } from 'lru-cache';
+import type { Database } from '../../db/database.js';
 import {
   findLeague,
   leagueChangedTopic,
   listLeagueVersions,
   listLineups,
+  listTransactions,
   type LeagueKey,
   type LeagueVersion,
 } from '../../db/leagueRepository.js';
 import type { NotificationListener } from '../../db/notifications.js';
 import type { StoredLeague } from '../../domain/ingestion/leagueFreshness.js';
-import type { Lineups } from '../../domain/ingestion/lineups.js';
 import { createSingleFlight } from '../../domain/singleFlight.js';
 import type { IngestionContext } from './ingestionContext.js';
 
-const MAX_LEAGUE_CACHE_BYTES = 256 * 1024 * 1024;
-const MAX_LINEUP_SET_COUNT = 20_000;
+/** Each limit holds about 18,000 leagues of eight teams. */
+const MAX_LEAGUE_CACHE_BYTES = 350 * 1024 * 1024;
+const MAX_CACHED_LINEUP_COUNT = 160_000;
+const MAX_CACHED_TRANSACTION_COUNT = 800_000;
 const MAX_TRACKED_VERSION_COUNT = 100_000;
-const ESTIMATED_BYTES = { league: 1_000, entry: 1_000, match: 80, transaction: 150 };
+const ESTIMATED_BYTES = { league: 1_000, entry: 800, match: 80 };
 
 export type LeagueCache = ReturnType<typeof createLeagueCache>;
 
-function estimateHeapBytes({ snapshot: { league, transactions } }: StoredLeague): number {
+interface GameweekCacheOptions<Value> {
+  maxItemCount: number;
+  countItems: (value: Value) => number;
+  loadValue: (database: Database, key: LeagueKey, gameweek: number) => Promise<Value>;
+}
+
+function estimateHeapBytes({ snapshot: { league } }: StoredLeague): number {
   return (
     ESTIMATED_BYTES.league +
     ESTIMATED_BYTES.entry * league.entries.length +
-    ESTIMATED_BYTES.match * league.matches.length +
-    ESTIMATED_BYTES.transaction * (transactions?.length ?? 0)
+    ESTIMATED_BYTES.match * league.matches.length
   );
 }
 
@@ -41,8 +49,8 @@ function formatKey({ season, leagueId }: LeagueKey): string {
 }
 
 /**
- * Stored leagues and lineups in memory. An entry is valid while no later version has been
- * announced, which also covers an announcement that arrives during a load.
+ * Stored leagues, lineups and transactions in memory. An entry is valid while no later version has
+ * been announced, which also covers an announcement that arrives during a load.
  */
 export function createLeagueCache(
   { database, seasonStore }: IngestionContext,
@@ -52,12 +60,8 @@ export function createLeagueCache(
     maxSize: MAX_LEAGUE_CACHE_BYTES,
     sizeCalculation: estimateHeapBytes,
   });
-  const lineupSets = new LRUCache<string, { version: number; lineups: Lineups }>({
-    max: MAX_LINEUP_SET_COUNT,
-  });
   const latestVersions = new LRUCache<string, LeagueVersion>({ max: MAX_TRACKED_VERSION_COUNT });
   const mergeLeagueLoads = createSingleFlight<StoredLeague | undefined>();
-  const mergeLineupLoads = createSingleFlight<Lineups>();
   const changeListeners: ((leagueId: number) => void)[] = [];
 
   function getLatestVersion(key: LeagueKey): number {
@@ -95,6 +99,28 @@ export function createLeagueCache(
     });
   }
 
+  function createGameweekCache<Value>(options: GameweekCacheOptions<Value>) {
+    const entries = new LRUCache<string, { version: number; value: Value }>({
+      maxSize: options.maxItemCount,
+      sizeCalculation: ({ value }) => options.countItems(value) + 1,
+    });
+    const mergeLoads = createSingleFlight<Value>();
+
+    return async (key: LeagueKey, gameweek: number): Promise<Value> => {
+      const cacheKey = `${formatKey(key)}:${gameweek}`;
+      const version = getLatestVersion(key);
+      const cached = entries.get(cacheKey);
+      if (cached?.version === version) {
+        return cached.value;
+      }
+      const value = await mergeLoads(`${cacheKey}:${version}`, () =>
+        options.loadValue(database, key, gameweek),
+      );
+      entries.set(cacheKey, { version, value });
+      return value;
+    };
+  }
+
   notifications.subscribe(leagueChangedTopic, handleChange);
   notifications.onConnect(detectMissedChanges);
 
@@ -109,19 +135,17 @@ export function createLeagueCache(
       return cached?.snapshot.version === getLatestVersion(key) ? cached : reloadLeague(key);
     },
 
-    async getLineups(key: LeagueKey, gameweek: number): Promise<Lineups> {
-      const cacheKey = `${formatKey(key)}:${gameweek}`;
-      const version = getLatestVersion(key);
-      const cached = lineupSets.get(cacheKey);
-      if (cached?.version === version) {
-        return cached.lineups;
-      }
-      const lineups = await mergeLineupLoads(`${cacheKey}:${version}`, () =>
-        listLineups(database, key, gameweek),
-      );
-      lineupSets.set(cacheKey, { version, lineups });
-      return lineups;
-    },
+    getLineups: createGameweekCache({
+      loadValue: listLineups,
+      maxItemCount: MAX_CACHED_LINEUP_COUNT,
+      countItems: lineups => lineups.size,
+    }),
+
+    getTransactions: createGameweekCache({
+      loadValue: listTransactions,
+      maxItemCount: MAX_CACHED_TRANSACTION_COUNT,
+      countItems: transactions => transactions?.length ?? 0,
+    }),
 
     onChange(listener: (leagueId: number) => void) {
       changeListeners.push(listener);

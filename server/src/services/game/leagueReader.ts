@@ -32,9 +32,10 @@ export function createLeagueReader(
   const expiryRefreshes = createBackgroundRefreshes(context, MAX_CONCURRENT_EXPIRY_REFRESHES);
 
   async function loadNewLeague(season: SeasonSnapshot, leagueId: number) {
-    const isKnown = await isLeagueIndexed(database, { season: season.season, leagueId });
+    const key = { season: season.season, leagueId };
+    const isKnown = await isLeagueIndexed(database, key);
     const stored = await ingestion.ingestLeague(season, leagueId, isKnown ? 'user' : 'unknownId');
-    return stored.snapshot;
+    return ((await cache.findLeague(key)) ?? stored).snapshot;
   }
 
   async function refreshLeague(
@@ -100,6 +101,17 @@ export function createLeagueReader(
     async getLeagueByEntry(entryId) {
       const { snapshot: season } = await seasonReader.getSeason();
       return resolveEntry(season, entryId);
+    },
+
+    async attachTransactions(snapshot, gameweeks) {
+      const key = { season: snapshot.season, leagueId: snapshot.league.id };
+      const lists = await Promise.all(
+        gameweeks.map(gameweek => cache.getTransactions(key, gameweek)),
+      );
+      return {
+        transactions: lists.every(list => list !== null) ? lists.flat() : null,
+        ...snapshot,
+      };
     },
 
     onLeagueChange: listener => cache.onChange(listener),

@@ -70,12 +70,13 @@ async function loadExpectedGameweek(leagueReader: LeagueReader, source: LeagueVi
     lastPickedGameweek === null
       ? new Map<number, Lineup>()
       : await leagueReader.getLineups(leagueSnapshot.league.id, lastPickedGameweek);
+  const league = await leagueReader.attachTransactions(leagueSnapshot, [gameweek]);
   const lineups = leagueSnapshot.league.entries.map(({ entryId }) =>
     getExpectedLineup({
       entryId,
       gameweek,
       lastLineup: lastLineups.get(entryId),
-      league: leagueSnapshot,
+      league,
       players: season.players,
     }),
   );
@@ -112,9 +113,10 @@ export async function loadLeagueView(
   const { season, leagueSnapshot, gameweek } = source;
   const isExpectedLineup = gameweek > (getLastPickedGameweek(source) ?? 0);
   const loadGameweek = isExpectedLineup ? loadExpectedGameweek : loadPickedGameweek;
-  const [{ progress, lineups }, tableBefore] = await Promise.all([
+  const [{ progress, lineups }, tableBefore, { transactions }] = await Promise.all([
     loadGameweek(leagueReader, source),
     loadTableBefore(leagueReader, source),
+    leagueReader.attachTransactions(leagueSnapshot, [gameweek]),
   ]);
 
   const matches = leagueSnapshot.league.matches.filter(match => match.gameweek === gameweek);
@@ -127,7 +129,7 @@ export async function loadLeagueView(
     isExpectedLineup,
     scores,
     standings: projectStandings(tableBefore, scores),
-    waiverGains: indexWaiverGains(leagueSnapshot.transactions, gameweek),
+    waiverGains: indexWaiverGains(transactions, gameweek),
     liveForecast,
     forecastMatchup: createMatchupForecaster(liveForecast, scores),
     ...source,

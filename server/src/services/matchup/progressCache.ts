@@ -1,16 +1,16 @@
 import { memoize } from 'es-toolkit';
+import { memoizeWeakly } from '../../domain/memoizeWeakly.js';
 import {
   getGameweekProgress,
   type GameweekProgress,
 } from '../../domain/scoring/gameweekProgress.js';
 import type { SeasonSnapshot } from '../../domain/season.js';
 
-const lookupBySnapshot = new WeakMap<SeasonSnapshot, (gameweek: number) => GameweekProgress>();
+const getProgressLookup = memoizeWeakly((season: SeasonSnapshot) =>
+  memoize((gameweek: number) => getGameweekProgress(season, gameweek)),
+);
 
 /** One object per snapshot and gameweek, so all leagues share its evaluated players and its forecast. */
 export function getSharedProgress(season: SeasonSnapshot, gameweek: number): GameweekProgress {
-  const getProgress =
-    lookupBySnapshot.get(season) ?? memoize((id: number) => getGameweekProgress(season, id));
-  lookupBySnapshot.set(season, getProgress);
-  return getProgress(gameweek);
+  return getProgressLookup(season)(gameweek);
 }

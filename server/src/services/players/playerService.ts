@@ -1,6 +1,8 @@
 import { ApplicationError } from '../../domain/errors.js';
 import { suggestWaivers, type WaiverSuggestion } from '../../domain/forecast/waiverSuggestions.js';
 import type { LeagueSnapshot } from '../../domain/league.js';
+import { getLeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
+import { memoizeWeakly } from '../../domain/memoizeWeakly.js';
 import {
   buildLeagueMarket,
   EMPTY_MARKET,
@@ -8,7 +10,6 @@ import {
 } from '../../domain/players/leagueMarket.js';
 import {
   buildPlayerCatalog,
-  type PlayerCatalog,
   type PlayerListing,
   type PlayerSort,
 } from '../../domain/players/playerCatalog.js';
@@ -61,22 +62,19 @@ export interface SuggestionListResult extends MarketContext {
 
 export type PlayerService = ReturnType<typeof createPlayerService>;
 
-function buildMarketContext(state: SeasonState, leagueSnapshot: LeagueSnapshot): MarketContext {
-  const { snapshot } = state;
-  return {
-    ...state,
-    market: buildLeagueMarket(leagueSnapshot, snapshot.status, getForecast(snapshot)),
-  };
-}
+const getCatalog = memoizeWeakly((snapshot: SeasonSnapshot) =>
+  buildPlayerCatalog(snapshot, getForecast(snapshot)),
+);
 
 export function createPlayerService(seasonReader: SeasonReader, leagueReader: LeagueReader) {
-  const catalogBySnapshot = new WeakMap<SeasonSnapshot, PlayerCatalog>();
-
-  function getCatalog(snapshot: SeasonSnapshot): PlayerCatalog {
-    const catalog =
-      catalogBySnapshot.get(snapshot) ?? buildPlayerCatalog(snapshot, getForecast(snapshot));
-    catalogBySnapshot.set(snapshot, catalog);
-    return catalog;
+  async function loadMarketContext(
+    { snapshot, updatedAt }: SeasonState,
+    leagueSnapshot: LeagueSnapshot,
+  ): Promise<MarketContext> {
+    const { defaultGameweek } = getLeagueCalendar(leagueSnapshot.league, snapshot.status);
+    const league = await leagueReader.attachTransactions(leagueSnapshot, [defaultGameweek]);
+    const market = buildLeagueMarket(league, snapshot.status, getForecast(snapshot));
+    return { snapshot, updatedAt, market };
   }
 
   function getListing(snapshot: SeasonSnapshot, playerId: number): PlayerListing {
@@ -100,7 +98,7 @@ export function createPlayerService(seasonReader: SeasonReader, leagueReader: Le
         .getRanking(sort)
         .filter(({ player }) => position === undefined || player.position === position)
         .filter(({ player }) => !leagueSnapshot.ownership.ownerByPlayerId.has(player.id));
-      return { ...buildMarketContext(state, leagueSnapshot), listings };
+      return { listings, ...(await loadMarketContext(state, leagueSnapshot)) };
     },
 
     async listSquad({ entryId, season }: TeamQuery): Promise<PlayerListResult> {
@@ -111,7 +109,7 @@ export function createPlayerService(seasonReader: SeasonReader, leagueReader: Le
         .filter(
           ({ player }) => leagueSnapshot.ownership.ownerByPlayerId.get(player.id) === entryId,
         );
-      return { ...buildMarketContext(state, leagueSnapshot), listings };
+      return { listings, ...(await loadMarketContext(state, leagueSnapshot)) };
     },
 
     async getPlayer({ id, leagueId, season }: PlayerQuery): Promise<PlayerResult> {
@@ -125,7 +123,7 @@ export function createPlayerService(seasonReader: SeasonReader, leagueReader: Le
       const context =
         leagueId === undefined
           ? { ...state, market: EMPTY_MARKET }
-          : buildMarketContext(state, await leagueReader.getLeague(leagueId));
+          : await loadMarketContext(state, await leagueReader.getLeague(leagueId));
       return { ...context, listing: { ...listing, upcoming } };
     },
 
@@ -146,7 +144,7 @@ export function createPlayerService(seasonReader: SeasonReader, leagueReader: Le
             ? null
             : getListing(snapshot, suggestion.fallbackPlayerId),
       }));
-      return { ...buildMarketContext(state, leagueSnapshot), suggestions };
+      return { suggestions, ...(await loadMarketContext(state, leagueSnapshot)) };
     },
   };
 }

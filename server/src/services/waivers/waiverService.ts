@@ -1,5 +1,5 @@
 import { ApplicationError } from '../../domain/errors.js';
-import type { LeagueSnapshot } from '../../domain/league.js';
+import type { LeagueWithTransactions } from '../../domain/league.js';
 import { getLeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
 import { buildWaiverRound, type WaiverRound } from '../../domain/waivers/waiverRound.js';
 import type { LeagueReader, SeasonReader, SeasonState } from '../game/gameReader.js';
@@ -12,7 +12,7 @@ export interface WaiverRoundQuery {
 }
 
 export interface WaiverRoundResult extends SeasonState {
-  leagueSnapshot: LeagueSnapshot;
+  leagueSnapshot: LeagueWithTransactions;
   defaultGameweek: number;
   round: WaiverRound;
 }
@@ -33,8 +33,12 @@ export function createWaiverService(seasonReader: SeasonReader, leagueReader: Le
       if (!gameweek) {
         throw new ApplicationError('gameweekNotFound', `Gameweek ${gameweekId} does not exist`);
       }
-      const round = buildWaiverRound(snapshot, leagueSnapshot, gameweek);
-      return { snapshot, updatedAt, leagueSnapshot, defaultGameweek, round };
+      const league = await leagueReader.attachTransactions(leagueSnapshot, [
+        gameweekId - 1,
+        gameweekId,
+      ]);
+      const round = buildWaiverRound(snapshot, league, gameweek);
+      return { snapshot, updatedAt, leagueSnapshot: league, defaultGameweek, round };
     },
   };
 }

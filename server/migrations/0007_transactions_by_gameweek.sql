@@ -1,0 +1,1 @@
+ALTER TABLE "leagues" ALTER COLUMN "transactions" SET DATA TYPE jsonb;

@@ -39,7 +39,9 @@ type Environment = Record<string, string | undefined>;
 
 function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment) {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
+  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries), {
+    error: issue => (issue.input === undefined ? 'Required, but not set' : undefined),
+  });
   if (!result.success) {
     throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   }

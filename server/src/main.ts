@@ -16,6 +16,6 @@ await runCommand(async () => {
   );
 
   await server.start();
-  await Promise.race([stopSignal, server.watchJobRunner()]);
+  await stopSignal;
   await server.stop();
 });

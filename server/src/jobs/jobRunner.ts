@@ -1,16 +1,8 @@
-import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
+import { makeWorkerUtils, type WorkerUtils } from 'graphile-worker';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Job } from './job.js';
-
-const JOB_CONCURRENCY = 8;
-const QUEUE_POLL_INTERVAL_MS = 250;
-const LOG_LEVEL_BY_WORKER_LEVEL = {
-  error: 'error',
-  warning: 'warn',
-  info: 'debug',
-  debug: 'trace',
-} as const;
+import { createWorkerLogger, JOB_CONCURRENCY, runQueueWorker } from './queueWorker.js';
 
 /** One connection per running job's advisory lock, one for LISTEN and two for queue queries. */
 export const JOB_POOL_SIZE = JOB_CONCURRENCY + 3;
@@ -38,7 +30,8 @@ async function runWithAdvisoryLock(pool: pg.Pool, lockName: string, task: () => 
 export function createJobRunner(jobs: Job[], pool: pg.Pool, logger: Logger) {
   const shutdownController = new AbortController();
   const timers: NodeJS.Timeout[] = [];
-  let runner: Runner | undefined;
+  let queue: WorkerUtils | undefined;
+  let workerExit: Promise<void> | undefined;
 
   /** A failure is logged and not retried: the next interval is the retry. */
   async function runJob(job: Job) {
@@ -54,7 +47,7 @@ export function createJobRunner(jobs: Job[], pool: pg.Pool, logger: Logger) {
   async function enqueueNextRun({ name, intervalMs }: Job) {
     const runAtMs = (Math.floor(Date.now() / intervalMs) + 1) * intervalMs;
     try {
-      await runner?.addJob(
+      await queue?.addJob(
         name,
         {},
         {
@@ -71,41 +64,22 @@ export function createJobRunner(jobs: Job[], pool: pg.Pool, logger: Logger) {
 
   return {
     async start() {
-      runner = await run({
-        pgPool: pool,
-        concurrency: JOB_CONCURRENCY,
-        pollInterval: QUEUE_POLL_INTERVAL_MS,
-        noHandleSignals: true,
-        parsedCronItems: [],
-        // Batched completions are retried and flushed by stop(); unbatched ones are never awaited.
-        preset: { worker: { completeJobBatchDelay: 0 } },
-        logger: new WorkerLogger(
-          () => (level, message) => logger[LOG_LEVEL_BY_WORKER_LEVEL[level]](message),
-        ),
-        taskList: Object.fromEntries(jobs.map(job => [job.name, () => runJob(job)])),
-      });
+      const taskList = Object.fromEntries(jobs.map(job => [job.name, () => runJob(job)]));
+      queue = await makeWorkerUtils({ pgPool: pool, logger: createWorkerLogger(logger) });
+      workerExit = runQueueWorker({ pool, logger, taskList }, shutdownController.signal);
       for (const job of jobs) {
-        await runner.addJob(job.name, {}, { maxAttempts: 1 });
+        await queue.addJob(job.name, {}, { maxAttempts: 1 });
         await enqueueNextRun(job);
         // Two attempts per interval, so that timer drift cannot skip one.
         timers.push(setInterval(() => void enqueueNextRun(job), job.intervalMs / 2));
       }
     },
 
-    /** Rejects if graphile-worker stops by itself, as it does after minutes without PostgreSQL. */
-    watchForFailure: () =>
-      new Promise<never>((_resolve, reject) => {
-        runner?.events.once('stop', () => {
-          if (!shutdownController.signal.aborted) {
-            reject(new Error('The job runner stopped after repeated PostgreSQL errors'));
-          }
-        });
-      }),
-
     async stop() {
       timers.forEach(clearInterval);
       shutdownController.abort();
-      await runner?.stop();
+      await workerExit;
+      await queue?.release();
     },
   };
 }

@@ -10,6 +10,7 @@ import {
 const CLAIM_RETRY_DELAY_MS = 50;
 const MAX_WAIT_MS = 8_000;
 const MAX_UNKNOWN_ID_BACKLOG_SECONDS = 3;
+const USER_PRIORITIES: readonly RequestPriority[] = ['user', 'unknownId'];
 
 interface Waiter {
   priority: RequestPriority;
@@ -60,12 +61,21 @@ export function createRequestQueue({
     }
   }
 
+  /** A user's request that is in progress at shutdown is still answered. */
+  function rejectBackgroundWaiters() {
+    for (const waiter of remove(waiters, ({ priority }) => !USER_PRIORITIES.includes(priority))) {
+      waiter.reject(shutdownSignal.reason);
+    }
+  }
+
   function rejectAll(error: unknown) {
     waiters.splice(0).forEach(waiter => waiter.reject(error));
   }
 
   async function runAdmissionRound() {
-    shutdownSignal.throwIfAborted();
+    if (shutdownSignal.aborted) {
+      rejectBackgroundWaiters();
+    }
     const outcomes: boolean[] = [];
     for (const priority of REQUEST_PRIORITIES) {
       outcomes.push(await admitWaiters(priority));

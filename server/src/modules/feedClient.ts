@@ -9,7 +9,7 @@ import type { Infrastructure } from './infrastructure.js';
 
 const REQUEST_TIMEOUT_MS = 6_000;
 
-/** Both feed hosts behind the shared rate limit. `shutdownSignal` cancels the queued requests. */
+/** Both feed hosts behind the shared rate limit. `shutdownSignal` cancels background requests. */
 export function createFeedClient(
   { config, clock, database, metrics }: Infrastructure,
   cadence: Cadence,

@@ -62,9 +62,9 @@ describe('request queue', () => {
     await expect(request).rejects.toMatchObject({ code: 'feedUnavailable' });
   });
 
-  it('rejects waiting requests at shutdown', async () => {
+  it('rejects background requests at shutdown', async () => {
     const { queue, shutdownController } = createBlockedQueue();
-    const request = queue.acquirePermit('user');
+    const request = queue.acquirePermit('followedLeague');
 
     shutdownController.abort();
 

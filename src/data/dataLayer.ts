@@ -19,10 +19,7 @@ export type DataLayer = ReturnType<typeof createDataLayer>;
 export function createDataLayer(services: AppServices) {
   const { crashReporter, getCurrentTime } = services;
   const stores = createStores();
-  const api = createApiClient(services.apiUrl, () => {
-    const { device, account } = stores.session.getState();
-    return { deviceSecret: device?.deviceSecret, sessionToken: account?.token };
-  });
+  const api = createApiClient(services.apiUrl, getCredentials, services.recordServerTime);
   const context = { api, stores, services, reportError };
   const device = createDeviceRegistrar(context);
   const queryClient = createQueryClient();
@@ -30,6 +27,11 @@ export function createDataLayer(services: AppServices) {
   const syncEngine = createSyncEngine({ ...context, device, queryClient, queries });
   const { profileSync } = syncEngine;
   const cleanups: Unsubscribe[] = [];
+
+  function getCredentials() {
+    const { device, account } = stores.session.getState();
+    return { deviceSecret: device?.deviceSecret, sessionToken: account?.token };
+  }
 
   /** A failed request is expected on a phone, and the next synchronization repeats it. */
   function reportError(error: unknown): void {

@@ -15,4 +15,6 @@ export interface AppServices {
   backgroundScheduler: BackgroundScheduler;
   /** Epoch milliseconds. */
   getCurrentTime: () => number;
+  /** Receives the time of each response. A simulated clock omits it. */
+  recordServerTime?: (serverTime: number) => void;
 }

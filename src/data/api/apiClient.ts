@@ -30,7 +30,11 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
   }
 }
 
-export function createApiClient(baseUrl: string, getCredentials: () => Credentials): ApiClient {
+export function createApiClient(
+  baseUrl: string,
+  getCredentials: () => Credentials,
+  recordServerTime?: (serverTime: number) => void,
+): ApiClient {
   const client = createClient<paths>({ baseUrl, fetch: fetchWithTimeout });
   client.use({
     onRequest({ request }) {
@@ -40,6 +44,12 @@ export function createApiClient(baseUrl: string, getCredentials: () => Credentia
       }
       if (sessionToken) {
         request.headers.set('Authorization', `Bearer ${sessionToken}`);
+      }
+    },
+    onResponse({ response }) {
+      const serverDate = response.headers.get('Date');
+      if (serverDate !== null) {
+        recordServerTime?.(Date.parse(serverDate));
       }
     },
   });

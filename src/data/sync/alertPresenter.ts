@@ -64,12 +64,12 @@ export function createAlertPresenter({
 
   /** `suppressedKey` names a pushed alert that the system did not display. */
   async function readInbox(suppressedKey?: string): Promise<void> {
-    markDueReminders();
     const { alerts } = await queryClient.query({
       ...queries.listAlerts(),
       staleTime: 0,
       networkMode: 'always',
     });
+    markDueReminders();
     const missedAlerts = alerts.filter(
       alert => !alert.wasPushed || alert.dedupeKey === suppressedKey,
     );

@@ -2,8 +2,9 @@ import {
   fakeBackgroundFetchModule,
   runHeadlessTask,
 } from '../../../tests/support/native/fakeNativeModules';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+import { installFakeSystem } from '../../../tests/support/fakeSystem';
 import { flushUpdates } from '../../../tests/support/time';
 import { createBackgroundFetchScheduler } from './backgroundFetchScheduler';
 
@@ -69,5 +70,37 @@ describe('background fetch scheduler', () => {
     await flushUpdates();
 
     expect(recordError).not.toHaveBeenCalled();
+  });
+});
+
+describe('background fetch scheduler on Android', () => {
+  beforeAll(() => Object.assign(Platform, { OS: 'android' }));
+  afterAll(() => Object.assign(Platform, { OS: 'ios' }));
+
+  it('leaves the running job scheduled in a headless launch', () => {
+    installFakeSystem(true, 'background');
+
+    registerTask();
+
+    expect(fakeBackgroundFetchModule.configure).not.toHaveBeenCalled();
+  });
+
+  it('schedules the job when the user launches the app', () => {
+    installFakeSystem(true, 'active');
+
+    registerTask();
+
+    expect(fakeBackgroundFetchModule.configure).toHaveBeenCalledTimes(1);
+  });
+
+  it('schedules the job once when the app is opened after a headless launch', () => {
+    const system = installFakeSystem(true, 'background');
+    registerTask();
+
+    system.setAppState('active');
+    system.setAppState('background');
+    system.setAppState('active');
+
+    expect(fakeBackgroundFetchModule.configure).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch, { type BackgroundFetchConfig } from 'react-native-background-fetch';
 import type { BackgroundScheduler } from '@domain/appServices';
 import type { CrashReporter } from '@domain/crashReporter';
@@ -12,6 +13,19 @@ const FETCH_CONFIG: BackgroundFetchConfig = {
 
 function finishTask(taskId: string): void {
   BackgroundFetch.finish(taskId);
+}
+
+function runOnceInForeground(action: () => void): void {
+  if (AppState.currentState === 'active') {
+    action();
+    return;
+  }
+  const subscription = AppState.addEventListener('change', status => {
+    if (status === 'active') {
+      subscription.remove();
+      action();
+    }
+  });
 }
 
 export function createBackgroundFetchScheduler(crashReporter: CrashReporter): BackgroundScheduler {
@@ -29,7 +43,13 @@ export function createBackgroundFetchScheduler(crashReporter: CrashReporter): Ba
         finishTask(taskId);
       }
 
-      // Android runs the headless task when the app has no activity.
+      function configureFetch(): void {
+        BackgroundFetch.configure(FETCH_CONFIG, taskId => void runTask(taskId), finishTask).catch(
+          reportConfigurationError,
+        );
+      }
+
+      // Android runs the headless task whenever the app is not on screen.
       BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) => {
         if (timeout) {
           finishTask(taskId);
@@ -37,9 +57,13 @@ export function createBackgroundFetchScheduler(crashReporter: CrashReporter): Ba
         }
         await runTask(taskId);
       });
-      BackgroundFetch.configure(FETCH_CONFIG, taskId => void runTask(taskId), finishTask).catch(
-        reportConfigurationError,
-      );
+
+      if (Platform.OS === 'android') {
+        // `configure` reschedules the job, which would end the job that caused a headless launch.
+        runOnceInForeground(configureFetch);
+      } else {
+        configureFetch();
+      }
     },
   };
 }

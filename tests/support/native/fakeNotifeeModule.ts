@@ -7,6 +7,7 @@ function createInitialState() {
   return {
     authorizationStatus: AUTHORIZED,
     statusAfterPrompt: AUTHORIZED,
+    isBatteryOptimized: true,
     channels: [] as AndroidChannel[],
     displayed: [] as Notification[],
     triggers: [] as { notification: Notification; trigger: TimestampTrigger }[],
@@ -43,6 +44,7 @@ export const fakeNotifeeModule = {
   getNotificationSettings,
   getInitialNotification: () => Promise.resolve(notificationCenter.initialNotification),
   getTriggerNotifications: () => Promise.resolve(notificationCenter.triggers),
+  isBatteryOptimizationEnabled: () => Promise.resolve(notificationCenter.isBatteryOptimized),
   cancelTriggerNotificationsWithIds: removeTriggers,
 
   requestPermission() {

@@ -1,6 +1,6 @@
 import '../../../../../tests/support/native/androidPlatform';
 import { AuthorizationStatus, EventType } from '@notifee/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { buildLiveCard } from '../../../../../dev/inMemoryApi/fixtures/liveCard';
 import { notificationCenter } from '../../../../../tests/support/native/fakeNotifeeModule';
 import { sendBackgroundEvent, startPhonePush } from '../../../../../tests/support/native/phonePush';
@@ -63,6 +63,24 @@ describe('Android score card', () => {
 
     expect(notificationCenter.displayed).toMatchObject([{ subtitle: 'Tap for live updates', ...WITHOUT_SERVICE }]);
   });
+
+  it.each([
+    { apiLevel: 30, isBatteryOptimized: true, asForegroundService: true },
+    { apiLevel: 31, isBatteryOptimized: true, asForegroundService: false },
+    { apiLevel: 34, isBatteryOptimized: false, asForegroundService: true },
+    { apiLevel: 35, isBatteryOptimized: false, asForegroundService: false },
+  ])(
+    'starts the service in the background only where Android permits it: %o',
+    async ({ apiLevel, isBatteryOptimized, asForegroundService }) => {
+      Object.assign(Platform, { Version: apiLevel });
+      notificationCenter.isBatteryOptimized = isBatteryOptimized;
+      AppState.currentState = 'background';
+
+      await startPhonePush().pushService.startLiveActivity(buildLiveCard());
+
+      expect(notificationCenter.displayed).toMatchObject([{ android: { asForegroundService } }]);
+    },
+  );
 
   it('replaces the snapshot with the service once the app is open', async () => {
     const { pushService } = startPhonePush();

@@ -37,7 +37,7 @@ export function createScoreCard(context: PushContext) {
     if (card.content.isEnded) {
       return displayStaticCard(card, 'ended');
     }
-    return service.canRun() ? displayServiceCard(card) : displayStaticCard(card, 'snapshot');
+    return (await service.canRun()) ? displayServiceCard(card) : displayStaticCard(card, 'snapshot');
   }
 
   function getTimeoutMs({ dismissAt }: LiveCard): number {

@@ -1,13 +1,25 @@
-import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
+import notifee, {
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+  type Trigger,
+} from '@notifee/react-native';
 import type { PushEvent, PushEventHandler, PushMessage, PushService } from '@domain/pushService';
 import { readNotificationData } from './notificationData';
 import type { PlatformPush, PushContext, PushOptions } from './platformPush';
 import { scheduleNotification } from './scheduleNotification';
 
+/** Android can fire an inexact alarm up to an hour late. */
+function isOverdue(trigger: Trigger): boolean {
+  return trigger.type === TriggerType.TIMESTAMP && trigger.timestamp <= Date.now();
+}
+
 /** On Android a cancellation can overtake a later trigger with the same id, and delete it. */
 async function cancelMessagesExcept(retainedKeys: string[]): Promise<void> {
   const triggers = await notifee.getTriggerNotifications();
   const dedupeKeys = triggers
+    .filter(({ trigger }) => !isOverdue(trigger))
     .map(({ notification }) => readNotificationData(notification, 'dedupeKey'))
     .filter(dedupeKey => dedupeKey !== null);
   await notifee.cancelTriggerNotifications(dedupeKeys.filter(key => !retainedKeys.includes(key)));
@@ -44,6 +56,11 @@ export function createNotifeePushService(
     return { ...(await prepareAlert(message)), id: dedupeKey, data: { dedupeKey, link } };
   }
 
+  /** iOS can reject a notification request from an app that has no permission. */
+  async function hasPermission(): Promise<boolean> {
+    return (await platformMethods.permissionState()) === 'granted';
+  }
+
   notifee.onForegroundEvent(event => void handleEvent(event).catch(reportError));
   notifee.onBackgroundEvent(event => handleEvent(event).catch(reportError));
 
@@ -56,6 +73,9 @@ export function createNotifeePushService(
     },
 
     async displayMessage(message) {
+      if (!(await hasPermission())) {
+        return;
+      }
       // The server's copy of a reminder replaces the locally scheduled one.
       await notifee.cancelTriggerNotifications([message.dedupeKey]);
       await notifee.displayNotification(await buildNotification(message));
@@ -63,6 +83,9 @@ export function createNotifeePushService(
 
     async scheduleMessages(messages) {
       await cancelMessagesExcept(messages.map(({ dedupeKey }) => dedupeKey));
+      if (!(await hasPermission())) {
+        return;
+      }
       for (const message of messages) {
         const delayMs = Date.parse(message.dueAt) - options.getCurrentTime();
         await scheduleNotification(await buildNotification(message), delayMs);

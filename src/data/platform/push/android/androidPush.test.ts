@@ -144,6 +144,16 @@ describe('Android triggers', () => {
     expect(notificationCenter.triggers).toMatchObject([{ notification: { id: 'deadline:22' } }]);
   });
 
+  it('keeps a due reminder whose alarm has not fired yet', async () => {
+    const { pushService } = startPhonePush();
+    await pushService.scheduleMessages([buildReminder('deadline:21', 60)]);
+    jest.advanceTimersByTime(61 * MINUTE_MS);
+
+    await pushService.scheduleMessages([]);
+
+    expect(notificationCenter.triggers).toMatchObject([{ notification: { id: 'deadline:21' } }]);
+  });
+
   it("cancels a reminder when the server's copy is displayed", async () => {
     const { pushService } = startPhonePush();
     await pushService.scheduleMessages([buildReminder('deadline:21')]);
@@ -151,6 +161,14 @@ describe('Android triggers', () => {
     await pushService.displayMessage(buildPushMessage({ dedupeKey: 'deadline:21' }));
 
     expect(notificationCenter.triggers).toEqual([]);
+  });
+
+  it('sets the kickoff trigger late enough for the feed to report the kickoff', async () => {
+    const { pushService } = startPhonePush();
+
+    await pushService.scheduleLiveActivity(getInstantIn(60));
+
+    expect(notificationCenter.triggers[0]?.trigger.timestamp).toBe(Date.parse(getInstantIn(63)));
   });
 
   it('keeps the kickoff trigger when reminders are replaced', async () => {

@@ -7,6 +7,9 @@ import { buildAlert, buildKickoffNotice, DISMISS_ACTION_ID, KICKOFF_ID } from '.
 import { getPermissionState, requestPermission } from './permission';
 import { createScoreCard } from './scoreCard';
 
+/** The server has no card until the feed reports the kickoff. */
+const KICKOFF_REPORT_DELAY_MS = 3 * 60_000;
+
 function findDismissedWindowId({ type, detail }: Event): string | null {
   const isDismissal = type === EventType.DISMISSED || detail.pressAction?.id === DISMISS_ACTION_ID;
   return isDismissal ? readNotificationData(detail.notification, 'windowId') : null;
@@ -57,7 +60,7 @@ export function createAndroidPush(context: PushContext): PlatformPush {
         return;
       }
       await createChannels(formatter);
-      const delayMs = Date.parse(startsAt) - getCurrentTime();
+      const delayMs = Date.parse(startsAt) + KICKOFF_REPORT_DELAY_MS - getCurrentTime();
       await scheduleNotification(buildKickoffNotice(formatter.formatKickoff()), delayMs);
     },
 

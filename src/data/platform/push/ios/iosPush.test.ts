@@ -142,3 +142,26 @@ describe('iOS score card', () => {
     expect(fakeScoreCardModule.removeCards).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('iOS without notification permission', () => {
+  beforeEach(() => {
+    notificationCenter.authorizationStatus = AuthorizationStatus.DENIED;
+  });
+
+  it('submits no alert to the system', async () => {
+    const { pushService } = startPhonePush();
+
+    await pushService.displayMessage(buildPushMessage());
+
+    expect(notificationCenter.displayed).toEqual([]);
+  });
+
+  it('submits no reminder to the system', async () => {
+    const { pushService } = startPhonePush();
+    const dueAt = new Date(Date.now() + MINUTE_MS).toISOString();
+
+    await pushService.scheduleMessages([{ ...buildPushMessage(), dueAt }]);
+
+    expect(notificationCenter.triggers).toEqual([]);
+  });
+});

@@ -6,7 +6,7 @@ import type { CardDevice, CardPush } from '../domain/liveCard/cardPushes.js';
 import type { Database } from './database.js';
 import { queryRows } from './queryRows.js';
 
-export interface CardRecipient extends CardDevice {
+interface CardRecipient extends CardDevice {
   hasSocket: boolean;
   activeEntryId: number | null;
   /** Oldest first. */

@@ -35,8 +35,8 @@ function listSubChanges(previousSubs: CountedSub[], subs: CountedSub[]): SubChan
   const enteredPicks = differenceBy(subs, previousSubs, getInPlayerId).map(sub => sub.inPick);
   const newSubs = differenceBy(subs, previousSubs, sub => sub.outPick.player.id);
   const displacedSubs = differenceBy(previousSubs, subs, getInPlayerId).map(sub => ({
-    ...sub,
     displacedPick: sub.inPick,
+    ...sub,
   }));
   const unpairedPicks = enteredPicks.filter(pick => newSubs.every(sub => sub.inPick !== pick));
   return [...newSubs, ...displacedSubs].flatMap(sub => {
@@ -66,17 +66,17 @@ function buildAutoSubAlert(
   };
   if (displacedPick) {
     return {
-      ...identifyCorrection(identity),
-      ...details,
       title: `Auto-sub changed${owner}: ${players}`,
       body: `${inPick.player.name} brings ${points} and ${displacedPick.player.name} drops out. ${describeScoreBriefly(change)}`,
+      ...identifyCorrection(identity),
+      ...details,
     };
   }
   return {
-    ...identity,
-    ...details,
     title: `Auto-sub${owner}: ${players}`,
     body: `${inPick.player.name} brings ${points}. ${describeScoreBriefly(change)}`,
+    ...identity,
+    ...details,
   };
 }
 

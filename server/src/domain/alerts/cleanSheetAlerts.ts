@@ -9,7 +9,7 @@ import type { TeamAlert } from './teamAlert.js';
 import { formatNames } from './wording.js';
 
 /** The players of one club who earned clean sheet points in one fixture. */
-export interface CleanSheet {
+interface CleanSheet {
   fixtureId: number;
   clubId: number;
   pointsByPlayerId: ReadonlyMap<number, number>;
@@ -38,6 +38,11 @@ function listEarners(lineup: ScoredLineup | null, { pointsByPlayerId }: CleanShe
     .map(pick => pick.player);
 }
 
+function formatEarners(earners: Player[], { pointsByPlayerId }: CleanSheet): string {
+  const points = sumBy(earners, player => pointsByPlayerId.get(player.id) ?? 0);
+  return `${formatNames(earners)} +${points}`;
+}
+
 function buildCleanSheetAlert(
   change: MatchupChange,
   cleanSheet: CleanSheet,
@@ -57,20 +62,19 @@ function buildCleanSheetAlert(
   };
   if (ownEarners.length === 0) {
     return {
-      ...alert,
-      title: `Clean sheet for ${opponentName}: ${formatNames(opponentEarners)}`,
+      title: `Clean sheet for ${opponentName}: ${formatEarners(opponentEarners, cleanSheet)}`,
       body: describeScoreBriefly(change),
       isAboutOpponent: true,
+      ...alert,
     };
   }
-  const points = sumBy(ownEarners, player => cleanSheet.pointsByPlayerId.get(player.id) ?? 0);
   return {
-    ...alert,
-    title: `Clean sheet! ${formatNames(ownEarners)} +${points}`,
+    title: `Clean sheet! ${formatEarners(ownEarners, cleanSheet)}`,
     body:
       opponentEarners.length > 0
         ? `${opponentName} share it through ${formatNames(opponentEarners)}. ${describeScoreBriefly(change)}`
         : describeScore(change),
+    ...alert,
   };
 }
 

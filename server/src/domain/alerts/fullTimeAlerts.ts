@@ -44,11 +44,11 @@ export function listFullTimeAlerts(change: MatchupChange): TeamAlert[] {
     : `${topPick.player.name} top-scored with ${topPick.points}.`;
   return [
     {
-      ...(isCorrection ? identifyCorrection(identity) : identity),
       title: `${isCorrection ? 'Result changed' : 'Full time'}: ${describeOutcome(change)}`,
       body: isSettled ? summary : `${summary} Provisional until bonus is confirmed.`,
       playerIds: [],
       link: getReviewLink(entryId, gameweek),
+      ...(isCorrection ? identifyCorrection(identity) : identity),
     },
   ];
 }

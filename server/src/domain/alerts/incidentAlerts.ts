@@ -60,7 +60,6 @@ export function listIncidentAlerts(
       }
       const isAboutOpponent = lineup !== matchup.team;
       return {
-        ...identifyIncident(incident),
         title: isAboutOpponent
           ? formatOpponentTitle(incident, pick.player, opponentName)
           : formatOwnTitle(incident, pick.player, rules),
@@ -68,6 +67,8 @@ export function listIncidentAlerts(
         playerIds: [incident.playerId],
         link: getMatchupLink(matchup.team.entryId),
         isAboutOpponent,
+        // V8 builds an object many times slower when the spread comes first.
+        ...identifyIncident(incident),
       };
     }),
   );

@@ -9,6 +9,7 @@ import { listCleanSheetAlerts, listCleanSheets } from './cleanSheetAlerts.js';
 import type { AlertDetector } from './detector.js';
 import { listFullTimeAlerts } from './fullTimeAlerts.js';
 import { listIncidentAlerts } from './incidentAlerts.js';
+import { canChangeAutoSubs } from './liveScope.js';
 import type { LiveUpdate, MatchupChange } from './matchupChange.js';
 import type { TeamAlert } from './teamAlert.js';
 import { listLeftOutAlerts } from './teamNewsAlerts.js';
@@ -52,13 +53,14 @@ function removeOfficialSubs(league: LeagueGameweek): LeagueGameweek {
 }
 
 /** What of the poll is still worth reporting. It is the same for every league. */
-function selectReportedChanges({ event, progress }: LiveUpdate) {
+function selectReportedChanges(update: LiveUpdate) {
+  const { event, progress } = update;
   const isAfterLongOutage = event.observationGapMs > LONG_OUTAGE_MS;
   const isLive = (fixtureId: number) =>
     progress.fixtures.some(fixture => fixture.id === fixtureId && fixture.state === 'live');
   const isRecent = (fixtureId: number) => !isAfterLongOutage || isLive(fixtureId);
   return {
-    includesAutoSubs: !isAfterLongOutage,
+    includesAutoSubs: !isAfterLongOutage && canChangeAutoSubs(update),
     maxPushCount: event.observationGapMs > SHORT_OUTAGE_MS ? MAX_CATCH_UP_PUSH_COUNT : Infinity,
     confirmedFixtureIds: event.lineupsConfirmedFixtureIds.filter(isLive),
     incidents: event.incidents.filter(

@@ -7,6 +7,15 @@ export interface AutoSubCondition {
   appearedPlayerIds: number[];
 }
 
+/** Auto-subs depend only on who has minutes and who is done, so a goal alone cannot change one. */
+export function canChangeAutoSubs({ season, previousProgress, progress }: LiveUpdate): boolean {
+  return [...season.players.keys()].some(playerId => {
+    const previous = previousProgress.getPlayerProgress(playerId);
+    const { playStatus, minutes } = progress.getPlayerProgress(playerId);
+    return playStatus !== previous.playStatus || (minutes === 0) !== (previous.minutes === 0);
+  });
+}
+
 /** The leagues in which a poll can raise an alert. Most polls only move clocks and bonus points. */
 export function getLiveScope(update: LiveUpdate): 'allLeagues' | 'noLeagues' | AutoSubCondition {
   const { season, event, previousProgress, progress } = update;

@@ -34,8 +34,7 @@ function listKickoffNewsAlerts(
     pick => `${formatPickName(pick)}: ${describeAvailability(pick.player)}`,
   );
   if (available.length > 0) {
-    const verb = available.length === 1 ? 'is' : 'are';
-    sentences.push(`${formatList(available.map(formatPickName))} ${verb} available.`);
+    sentences.push(`No flags on ${formatList(available.map(formatPickName))}.`);
   }
   return [
     {

@@ -79,14 +79,14 @@ function buildWaiverResultsAlert(results: WaiverResults, entryId: number): TeamA
     claim => `${getName(claim.inPlayerId)} for ${getName(claim.outPlayerId)}`,
   );
   const lostPhrases = lostClaims.map(
-    claim => `${getName(claim.inPlayerId)} to ${getTeamName(entries, claim.beatenBy)}`,
+    claim => `${getName(claim.inPlayerId)} by ${getTeamName(entries, claim.beatenBy)}`,
   );
   return {
     ...alert,
     title: `${alert.title}: ${wonClaims.length > 0 ? `you won ${formatCount(wonClaims.length, 'claim')}` : 'no luck'}`,
     body: [
       ...formatClaimSentences('You got', wonPhrases),
-      ...formatClaimSentences('You lost', lostPhrases),
+      ...formatClaimSentences('You were beaten to', lostPhrases),
     ].join(' '),
     playerIds: [...wonClaims, ...lostClaims].map(claim => claim.inPlayerId),
   };

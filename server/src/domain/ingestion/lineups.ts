@@ -13,11 +13,15 @@ export function isSettledIn({ settledGameweek }: LeagueSnapshot, gameweek: numbe
   return gameweek <= (settledGameweek ?? 0);
 }
 
+export function playsGameweek(league: LeagueOutline, gameweek: number): boolean {
+  return league.hasDrafted && gameweek >= league.firstGameweek && gameweek <= league.lastGameweek;
+}
+
 /** Entries that play `gameweek` and have no stored lineup for it. */
 export function listMissingEntryIds(league: LeagueOutline, gameweek: number, lineups: Lineups) {
-  const isPlayed =
-    league.hasDrafted && gameweek >= league.firstGameweek && gameweek <= league.lastGameweek;
-  const entryIds = isPlayed ? league.entries.map(entry => entry.entryId) : [];
+  const entryIds = playsGameweek(league, gameweek)
+    ? league.entries.map(entry => entry.entryId)
+    : [];
   return entryIds.filter(entryId => !lineups.has(entryId));
 }
 

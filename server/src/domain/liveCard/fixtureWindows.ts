@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { HOUR_MS, MINUTE_MS } from '../durations.js';
 import type { LiveObservation } from '../feedEvents.js';
-import type { Fixture } from '../season.js';
+import type { Fixture, FixtureState } from '../season.js';
 
 /** iOS ends a Live Activity after 8 hours. */
 export const MAX_WINDOW_DURATION_MS = 7.5 * HOUR_MS;
@@ -9,7 +9,7 @@ const MAX_GAP_MS = 90 * MINUTE_MS;
 const EXPECTED_FIXTURE_DURATION_MS = 2 * HOUR_MS;
 
 /** A fixture with the times at which the server saw it start and finish. */
-export interface TimedFixture {
+interface TimedFixture {
   id: number;
   kickoffAtMs: number;
   /** Null until it happens, as is `finishedAtMs`. */
@@ -24,36 +24,35 @@ export interface FixtureWindow {
   fixtures: TimedFixture[];
 }
 
-/** When `fixture` was first seen to meet `condition`: null if it does not, 0 if no poll saw it. */
-function findTransitionTime(
-  fixture: Fixture,
+function findFirstObservation(
   observations: readonly LiveObservation[],
-  condition: (fixture: Fixture) => boolean,
-): number | null {
-  if (!condition(fixture)) {
-    return null;
-  }
-  const observation = observations.find(({ fixtures }) =>
-    fixtures.some(observed => observed.id === fixture.id && condition(observed)),
+  fixtureId: number,
+  states: FixtureState[],
+): LiveObservation | undefined {
+  return observations.find(({ fixtures }) =>
+    fixtures.some(fixture => fixture.id === fixtureId && states.includes(fixture.state)),
   );
-  return observation ? Date.parse(observation.observedAt) : 0;
 }
 
-function toTimedFixtures(
-  fixture: Fixture,
+/** Where no poll saw the change of state, its time is estimated from the schedule. */
+function toTimedFixture(
+  { id, state }: Fixture,
+  kickoffAtMs: number,
   observations: readonly LiveObservation[],
-): TimedFixture[] {
-  if (fixture.kickoffAt === null) {
-    return [];
-  }
-  return [
-    {
-      id: fixture.id,
-      kickoffAtMs: Date.parse(fixture.kickoffAt),
-      startedAtMs: findTransitionTime(fixture, observations, ({ state }) => state !== 'scheduled'),
-      finishedAtMs: findTransitionTime(fixture, observations, ({ state }) => state === 'finished'),
-    },
-  ];
+): TimedFixture {
+  const start = findFirstObservation(observations, id, ['live', 'finished']);
+  const finish = findFirstObservation(observations, id, ['finished']);
+  const startedAtMs = start ? Date.parse(start.observedAt) : kickoffAtMs;
+  const finishedAtMs =
+    finish && finish !== observations[0]
+      ? Date.parse(finish.observedAt)
+      : kickoffAtMs + EXPECTED_FIXTURE_DURATION_MS;
+  return {
+    id,
+    kickoffAtMs,
+    startedAtMs: state === 'scheduled' ? null : startedAtMs,
+    finishedAtMs: state === 'finished' ? finishedAtMs : null,
+  };
 }
 
 function fitsWindow(window: FixtureWindow, { kickoffAtMs }: TimedFixture): boolean {
@@ -68,7 +67,11 @@ export function listFixtureWindows(
   fixtures: readonly Fixture[],
   observations: readonly LiveObservation[],
 ): FixtureWindow[] {
-  const timedFixtures = fixtures.flatMap(fixture => toTimedFixtures(fixture, observations));
+  const timedFixtures = fixtures.flatMap(fixture =>
+    fixture.kickoffAt === null
+      ? []
+      : toTimedFixture(fixture, Date.parse(fixture.kickoffAt), observations),
+  );
   const windows: FixtureWindow[] = [];
   for (const fixture of sortBy(timedFixtures, ['kickoffAtMs', 'id'])) {
     const window = windows.at(-1);

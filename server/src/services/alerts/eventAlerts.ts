@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import {
   listPendingFeedEvents,
   markFeedEventsProcessed,
@@ -8,7 +7,7 @@ import type { StoredFeedEvent } from '../../domain/feedEvents.js';
 import { getElapsedMs } from '../../domain/ingestion/cadence.js';
 import type { SeasonSnapshot } from '../../domain/season.js';
 import { planEventAlerts } from './eventPlans.js';
-import { LEAGUE_BATCH_SIZE, raiseBatchAlerts, type AlertContext } from './fanOut.js';
+import { fanOutAlerts, type AlertContext } from './fanOut.js';
 import { createLiveUpdateReader } from './liveUpdateReader.js';
 
 /** The waivers alert without details is last, because it has the key of the one with them. */
@@ -51,21 +50,20 @@ export function createEventAlertRaiser(context: AlertContext) {
     return liveEvents.length > 0;
   }
 
-  /** An event that yields to a shutdown or a live event stays pending, and resumes at its cursor. */
+  /** Resolves to false if the event yielded to a shutdown or a live event; it resumes at its cursor. */
   async function handleEvent(stored: StoredFeedEvent, season: SeasonSnapshot, signal: AbortSignal) {
     const plan = await planEventAlerts({ database, readLiveUpdate, season, stored });
-    if (plan) {
-      const trigger = { season: stored.season, occurredAtMs: Date.parse(stored.observedAt) };
-      const remainingIds = plan.leagueIds.filter(id => id > stored.resumeAfterLeagueId);
-      for (const leagueIds of chunk(remainingIds, LEAGUE_BATCH_SIZE)) {
-        if (await shouldYield(stored, signal)) {
-          return;
-        }
-        await raiseBatchAlerts(context, { ...plan, trigger }, leagueIds);
-        await saveFeedEventCursor(database, stored.id, Math.max(...leagueIds));
-      }
+    if (!plan) {
+      return true;
     }
-    await markFeedEventsProcessed(database, [stored.id], clock.now());
+    const trigger = { season: stored.season, occurredAtMs: Date.parse(stored.observedAt) };
+    const run = {
+      leagueIds: plan.leagueIds.filter(leagueId => leagueId > stored.resumeAfterLeagueId),
+      shouldStop: () => shouldYield(stored, signal),
+      saveProgress: (leagueIds: number[]) =>
+        saveFeedEventCursor(database, stored.id, Math.max(...leagueIds)),
+    };
+    return fanOutAlerts(context, { ...plan, trigger }, run);
   }
 
   return async function raiseEventAlerts(signal: AbortSignal): Promise<void> {
@@ -76,7 +74,10 @@ export function createEventAlertRaiser(context: AlertContext) {
       }
       const { snapshot } = await fanOutReader.getLatestSeason();
       for (const stored of events) {
-        await handleEvent(stored, snapshot, signal);
+        if (!(await handleEvent(stored, snapshot, signal))) {
+          break;
+        }
+        await markFeedEventsProcessed(database, [stored.id], clock.now());
       }
     }
   };

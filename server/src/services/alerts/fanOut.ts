@@ -1,4 +1,4 @@
-import { groupBy, memoize } from 'es-toolkit';
+import { chunk, groupBy, memoize } from 'es-toolkit';
 import type { Logger } from 'pino';
 import type { Database } from '../../db/database.js';
 import { filterLoggedKeys, listFollowers, listSquadMoves } from '../../db/fanOutRepository.js';
@@ -14,7 +14,7 @@ import { recordAlerts } from '../delivery/alertLog.js';
 import type { FanOutReader } from '../game/gameReader.js';
 
 /** Small enough that the first alerts leave at once and no batch blocks the event loop for long. */
-export const LEAGUE_BATCH_SIZE = 100;
+const LEAGUE_BATCH_SIZE = 100;
 
 const UNKNOWN_MOVES: SquadMoves = { transactions: null, trades: [] };
 
@@ -35,6 +35,13 @@ export interface FanOutPlan {
   movesGameweek?: number;
   /** Without it, an alert goes to every follower of its team. */
   isRecipient?: (candidate: AlertCandidate) => boolean;
+}
+
+interface FanOutRun {
+  leagueIds: readonly number[];
+  shouldStop: () => boolean | Promise<boolean>;
+  /** Called in order, after the alerts of `leagueIds` have been recorded. */
+  saveProgress: (leagueIds: number[]) => Promise<void>;
 }
 
 async function loadLeagues(
@@ -97,20 +104,45 @@ async function removeOrphanedCorrections(database: Database, alerts: OutgoingAle
   );
 }
 
-/** Records the plan's alerts for the followers of `leagueIds`. Repeating a batch adds nothing. */
-export async function raiseBatchAlerts(
+async function listBatchAlerts(
   context: AlertContext,
   plan: FanOutPlan,
   leagueIds: readonly number[],
-): Promise<void> {
-  const { database, clock } = context;
+) {
   const candidates = await listCandidates(context, plan, leagueIds);
   const recipients = plan.isRecipient ? candidates.filter(plan.isRecipient) : candidates;
-  const alerts = await removeOrphanedCorrections(
-    database,
-    addressAlerts(recipients, plan.trigger, clock.now()),
-  );
-  if (alerts.length > 0) {
-    await recordAlerts(database, alerts, clock.now());
+  const alerts = addressAlerts(recipients, plan.trigger, context.clock.now());
+  return removeOrphanedCorrections(context.database, alerts);
+}
+
+/**
+ * Records the plan's alerts batch by batch, computing each batch while the one before it is
+ * written. Repeating a batch adds nothing. Resolves to false if `shouldStop` ended it early.
+ */
+export async function fanOutAlerts(
+  context: AlertContext,
+  plan: FanOutPlan,
+  { leagueIds, shouldStop, saveProgress }: FanOutRun,
+): Promise<boolean> {
+  async function writeBatch(batch: number[], alerts: OutgoingAlert[]) {
+    if (alerts.length > 0) {
+      await recordAlerts(context.database, alerts, context.clock.now());
+    }
+    await saveProgress(batch);
   }
+
+  let pendingWrite = Promise.resolve();
+  for (const batch of chunk(leagueIds, LEAGUE_BATCH_SIZE)) {
+    const [isStopped, alerts] = await Promise.all([
+      shouldStop(),
+      listBatchAlerts(context, plan, batch),
+      pendingWrite,
+    ]);
+    if (isStopped) {
+      return false;
+    }
+    pendingWrite = writeBatch(batch, alerts);
+  }
+  await pendingWrite;
+  return true;
 }

@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import {
   deleteExpiredReminderRuns,
   listPendingReminderRuns,
@@ -11,12 +10,7 @@ import { createKickoffNewsDetector } from '../../domain/alerts/teamNewsAlerts.js
 import { buildWaiverDeadlineAlert } from '../../domain/alerts/waiverAlerts.js';
 import type { SeasonSnapshot } from '../../domain/season.js';
 import { getSharedProgress } from '../matchup/progressCache.js';
-import {
-  LEAGUE_BATCH_SIZE,
-  raiseBatchAlerts,
-  type AlertContext,
-  type FanOutPlan,
-} from './fanOut.js';
+import { fanOutAlerts, type AlertContext, type FanOutPlan } from './fanOut.js';
 
 interface ReminderPlan extends FanOutPlan {
   /** Every league is visited again when this changes before the deadline. */
@@ -83,13 +77,13 @@ export async function raiseReminderAlerts(
       reminder,
       sharedInput,
     );
-    for (const runs of chunk(pendingRuns, LEAGUE_BATCH_SIZE)) {
-      if (signal.aborted) {
-        return;
-      }
-      const leagueIds = runs.map(run => run.leagueId);
-      await raiseBatchAlerts(context, plan, leagueIds);
-      await saveReminderRuns(database, reminder, runs);
-    }
+    await fanOutAlerts(context, plan, {
+      leagueIds: pendingRuns.map(run => run.leagueId),
+      shouldStop: () => signal.aborted,
+      saveProgress(leagueIds) {
+        const completedRuns = pendingRuns.filter(run => leagueIds.includes(run.leagueId));
+        return saveReminderRuns(database, reminder, completedRuns);
+      },
+    });
   }
 }

@@ -1,13 +1,13 @@
 import { listDeviceFollowers } from '../../db/fanOutRepository.js';
 import { addressAlerts, type Follower } from '../../domain/alerts/addressing.js';
 import { CATEGORY_BY_KIND } from '../../domain/alerts/alert.js';
-import { playsGameweek } from '../../domain/alerts/detector.js';
 import {
   formatTimeLeft,
   listWaiverReminders,
   type Reminder,
 } from '../../domain/alerts/reminders.js';
 import { buildWaiverDeadlineAlert } from '../../domain/alerts/waiverAlerts.js';
+import { playsGameweek } from '../../domain/ingestion/lineups.js';
 import type { SeasonReader } from '../game/gameReader.js';
 import type { AlertContext } from './fanOut.js';
 

@@ -8,7 +8,7 @@ import {
 import { lineups } from '../../../src/db/schema/leagues.js';
 import { feedEvents } from '../../../src/db/schema/seasons.js';
 import { HOUR_MS } from '../../../src/domain/durations.js';
-import { followTeams, listAlerts } from '../../support/alertActions.js';
+import { followTeams, listAlerts, selectAvailableStarter } from '../../support/alertActions.js';
 import { startTestServer, type TestServer } from '../../support/testServer.js';
 
 const UNKNOWN_PLAYER_ID = 999_999;
@@ -68,6 +68,17 @@ it('resumes an interrupted event after its last completed league', async () => {
 
   expect(await listAlerts(completedDevice)).toEqual([]);
   expect(await listAlerts(remainingDevice, 'goal')).not.toEqual([]);
+});
+
+it('raises a goal ahead of an injury that was observed earlier', async () => {
+  const device = await followTeams(server);
+  server.feed.setAvailability(selectAvailableStarter(server).id, { status: 'i' });
+  await server.runJob('refreshCatalog');
+  await ingestGoals(DEMO_ENTRY_ID);
+
+  await server.runJob('raiseAlerts');
+
+  expect(await listAlerts(device)).toMatchObject([{ kind: 'goal' }, { kind: 'injury' }]);
 });
 
 it('alerts the other leagues when one cannot be scored', async () => {

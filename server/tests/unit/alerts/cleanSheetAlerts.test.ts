@@ -55,6 +55,6 @@ it("merges a club's counted players from both lineups into one alert", () => {
 
 it("marks a clean sheet of only the opponent's players as the opponent's", () => {
   expect(listClubAlerts([203])).toMatchObject([
-    { title: 'Clean sheet for Team 2: Player 203', isAboutOpponent: true },
+    { title: 'Clean sheet for Team 2: Player 203 +4', isAboutOpponent: true },
   ]);
 });

@@ -28,7 +28,7 @@ describe('before a kickoff', () => {
 
   it("lists the team's players in that slot", () => {
     expect(detectKickoffNews({ 2: inSlot, 13: inSlot })).toMatchObject([
-      { body: 'Player 102 and Player 113 (bench) are available.', playerIds: [102, 113] },
+      { body: 'No flags on Player 102 and Player 113 (bench).', playerIds: [102, 113] },
     ]);
   });
 

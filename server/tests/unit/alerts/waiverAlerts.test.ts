@@ -19,7 +19,7 @@ it('says what the team won and lost', () => {
   expect(detectResults([buildTransaction(), RIVAL_WIN, LOST_CLAIM])).toMatchObject([
     {
       title: 'Waivers are in: you won 1 claim',
-      body: 'You got Player 901 for Player 101. You lost Player 902 to Team 2.',
+      body: 'You got Player 901 for Player 101. You were beaten to Player 902 by Team 2.',
       playerIds: [901, 902],
       link: 'draftside://team/1/waivers/2',
     },
@@ -28,7 +28,7 @@ it('says what the team won and lost', () => {
 
 it('names a player once, however many claims for him were lost', () => {
   expect(detectResults([RIVAL_WIN, LOST_CLAIM, LOST_CLAIM])).toMatchObject([
-    { title: 'Waivers are in: no luck', body: 'You lost Player 902 to Team 2.' },
+    { title: 'Waivers are in: no luck', body: 'You were beaten to Player 902 by Team 2.' },
   ]);
 });
 

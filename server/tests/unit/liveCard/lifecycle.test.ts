@@ -95,6 +95,15 @@ describe('lifecycle', () => {
     );
   });
 
+  it('has no card for a fixture that finished long before the first poll', () => {
+    const fixtures = [buildFixture({ state: 'finished', kickoffAt: toTime(15).toISOString() })];
+    const firstPoll = { observedAt: toTime(40).toISOString(), fixtures, changedPlayerStats: [] };
+
+    const windows = listFixtureWindows(fixtures, [firstPoll]);
+
+    expect(getCardLifecycle(windows, toTime(40)).shownWindow).toBeUndefined();
+  });
+
   it('replaces an ended card when the next window starts', () => {
     const windows = [
       buildWindow(1, { kickoff: 17.5, start: 17.5, finish: 19.9 }),

@@ -67,7 +67,7 @@ function CompareBody({ leftPlayerId, rightPlayerId }: CompareBodyProps) {
       <ResourceView resource={{ ...leftResource, ...bothResources }} skeleton={<CompareSkeleton />}>
         {(left, freshness) => (
           <ResourceView
-            resource={rightResource}
+            resource={{ ...rightResource, ...bothResources }}
             skeleton={<CompareSkeleton />}
             hasFreshnessNotice={!isOutdated(freshness.status)}
           >

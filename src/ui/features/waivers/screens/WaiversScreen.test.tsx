@@ -213,7 +213,7 @@ describe('Waiver Impact', () => {
   it.each([
     [true, 'Waiver Impact · GW 21'],
     [false, 'Waiver Impact · GW 21 so far'],
-  ])('has the right heading when isImpactFinal is %s', async (isImpactFinal, name) => {
+  ])('with isImpactFinal %s is headed "%s"', async (isImpactFinal, name) => {
     await openResults({ impactGameweek: 21, isImpactFinal, impacts: [buildManagerImpact()] });
 
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();

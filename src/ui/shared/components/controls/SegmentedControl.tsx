@@ -50,7 +50,7 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = defineStyles(palette => ({
   track: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: palette.surface },
-  target: { flex: 1, padding: SPACING.xs },
+  target: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

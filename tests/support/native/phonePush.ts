@@ -13,7 +13,7 @@ export const API_URL = 'https://api.draftside.test';
 export const CREDENTIAL = { deviceId: 'device-1', deviceSecret: 'secret-1' };
 
 /** The production PushService for the current platform, and the events that it has emitted. */
-export function startPhonePush() {
+export function startPhonePush(getCurrentTime = () => Date.now()) {
   initializeI18n();
   const { pushService } = createPhoneServices({
     apiUrl: API_URL,
@@ -23,7 +23,7 @@ export function startPhonePush() {
         throw error;
       },
     },
-    getCurrentTime: () => Date.now(),
+    getCurrentTime,
     notificationFormatter,
   });
   const events: PushEvent[] = [];

@@ -143,6 +143,19 @@ describe('iOS score card', () => {
   });
 });
 
+describe('iOS with a clock that is ten minutes fast', () => {
+  it("converts a card's stale date to the device's time", async () => {
+    const { pushService } = startPhonePush(() => Date.now() - 10 * MINUTE_MS);
+    const card = buildLiveCard();
+
+    await pushService.startLiveActivity(card);
+
+    expect(fakeScoreCardModule.showCard).toHaveBeenCalledWith(
+      JSON.stringify({ ...card, staleAt: Date.parse(card.staleAt) + 10 * MINUTE_MS }),
+    );
+  });
+});
+
 describe('iOS without notification permission', () => {
   beforeEach(() => {
     notificationCenter.authorizationStatus = AuthorizationStatus.DENIED;

@@ -18,19 +18,24 @@ function getPermissionState({ authorizationStatus }: NotificationSettings): Perm
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 }
 
-function serializeCard(card: LiveCard): string {
-  return JSON.stringify({
-    ...card,
-    staleAt: Date.parse(card.staleAt),
-    dismissAt: card.dismissAt === null ? null : Date.parse(card.dismissAt),
-  });
-}
-
 export function createIosPush(context: PushContext): PlatformPush {
   const scoreCardModule = getScoreCardModule();
   const apnsRegistration = createApnsRegistration(context);
   let initialLink: string | null = null;
   let isInitialLinkConsumed = false;
+
+  /** iOS compares a card's dates with the device's clock, which can differ from the server's. */
+  function convertToDeviceTime(instant: string): number {
+    return Date.now() + Date.parse(instant) - context.getCurrentTime();
+  }
+
+  function serializeCard(card: LiveCard): string {
+    return JSON.stringify({
+      ...card,
+      staleAt: convertToDeviceTime(card.staleAt),
+      dismissAt: card.dismissAt === null ? null : convertToDeviceTime(card.dismissAt),
+    });
+  }
 
   return {
     async register({ deviceSecret }) {

@@ -42,6 +42,8 @@ export function AppTabs() {
       tabBarIcon: ({ focused }) => (
         <Glyph name={glyph} size={26} color={focused ? 'primary' : 'textSecondary'} />
       ),
+      // The bar has a fixed height, so a scaled label would be clipped on Android.
+      tabBarAllowFontScaling: false,
       tabBarInactiveTintColor: palette.textSecondary,
       tabBarLabelPosition: 'below-icon',
       tabBarLabelStyle: TEXT_STYLES.chip,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { RequestError } from '@data/api/requestError';
 import { Notice } from '@ui/shared/components/feedback/Notice';
+import { useAnnouncement } from '@ui/shared/hooks/useAnnouncement';
 
 const EXPLAINED_CODES = ['rateLimited', 'mailUnavailable', 'sessionExpired'] as const;
 
@@ -11,12 +12,14 @@ export function AccountErrorNotice({ error }: { error: RequestError }) {
     ? 'common:errors.unreachable'
     : 'common:errors.invalidRequest';
   const key = code ? (`errors.${code}` as const) : fallbackKey;
+  const title = t(`${key}.title`);
+  useAnnouncement(title);
 
   return (
     <Notice
       glyph="alert-circle-outline"
       tone="danger"
-      title={t(`${key}.title`)}
+      title={title}
       message={t(`${key}.message`)}
     />
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildProfile } from '../../../../../dev/inMemoryApi/apiState';
 import { SIGN_IN_CODE } from '../../../../../dev/inMemoryApi/deviceRoutes';
 import { buildTeams, USER_TEAM } from '../../../../../dev/inMemoryApi/fixtures/teams';
@@ -80,6 +81,16 @@ describe('code step', () => {
     await enterText(CODE_FIELD, '000000');
 
     expect(screen.getByText('Code not valid')).toBeOnTheScreen();
+  });
+
+  it('announces a wrong code to a screen reader', async () => {
+    await openSignIn();
+    await requestCode();
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await enterText(CODE_FIELD, '000000');
+
+    expect(announce.mock.calls).toEqual([['Code not valid']]);
   });
 
   it('counts down to the next resend', async () => {

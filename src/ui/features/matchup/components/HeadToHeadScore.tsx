@@ -16,6 +16,13 @@ const MAX_TWO_DIGIT_SCORE = 99;
 /** A longer name needs half the card, so the state pill moves below the scores. */
 const MAX_NAME_LENGTH_BESIDE_PILL = 17;
 
+function formatProjectedScores({ team, opponent }: Matchup): string | undefined {
+  const opponentScore = opponent?.projectedScore ?? null;
+  return team.projectedScore === null || opponentScore === null
+    ? undefined
+    : formatScorePair(team.projectedScore, opponentScore);
+}
+
 export function HeadToHeadScore({
   opponent,
   ...scoreProps
@@ -29,6 +36,7 @@ export function HeadToHeadScore({
     side => side.teamName.length > MAX_NAME_LENGTH_BESIDE_PILL,
   );
   const hasForecast = isForecastVisible(scoreProps);
+  const projection = hasForecast ? formatProjectedScores(matchup) : undefined;
   const result = getVisibleResult(scoreProps);
   const scoreLabel = joinPhrases(describeScore(matchup), result && t(`common:result.${result}`));
 
@@ -43,12 +51,19 @@ export function HeadToHeadScore({
           {opponent.teamName}
         </Typography>
       </Inline>
-      <Inline accessible role="group" aria-label={scoreLabel} gap="xxs" justify="space-between">
+      <Inline
+        accessible
+        role="group"
+        aria-label={scoreLabel}
+        accessibilityHint={projection && t('card.projectedScore', { score: projection })}
+        gap="xxs"
+        justify="space-between"
+      >
         <Inline gap="xs" style={styles.score}>
           <CountingScore score={team.score} variant={scoreVariant} />
           {result && <ResultBadge result={result} />}
         </Inline>
-        {hasForecast && <ProjectedScore matchup={matchup} />}
+        {projection !== undefined && <ProjectedScore projection={projection} />}
         {state === 'final' && (
           <Typography
             variant="caption"
@@ -96,20 +111,16 @@ function SideCaption({ side, state, align }: SideCaptionProps) {
   );
 }
 
-function ProjectedScore({ matchup: { team, opponent } }: { matchup: Matchup }) {
+function ProjectedScore({ projection }: { projection: string }) {
   const { t } = useTranslation('matchup');
-  const opponentScore = opponent?.projectedScore ?? null;
-  if (team.projectedScore === null || opponentScore === null) {
-    return null;
-  }
 
   return (
-    <View accessible style={styles.projection}>
+    <View style={styles.projection}>
       <Typography variant="caption" color="textSecondary" align="center" numberOfLines={1}>
         {t('card.projected')}
       </Typography>
       <Typography variant="figureSmall" align="center">
-        {formatScorePair(team.projectedScore, opponentScore)}
+        {projection}
       </Typography>
     </View>
   );

@@ -52,6 +52,15 @@ describe('a head-to-head score card', () => {
     expect(screen.getByText('61 – 55')).toBeOnTheScreen();
   });
 
+  it('reads the projected score after the scores', async () => {
+    const team = buildMatchupTeam(USER_TEAM, { projectedScore: 61 });
+    const opponent = buildMatchupTeam(OPPONENT_TEAM, { projectedScore: 55 });
+
+    await renderMatchup(buildMatchup({ team, opponent }));
+
+    expect(screen.getByHintText('Projected 61 – 55')).toHaveAccessibleName(/^Harbour Rovers/);
+  });
+
   it.each([
     { isSettled: false, label: 'Provisional' },
     { isSettled: true, label: 'Final' },

@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@ui/shared/hooks/useAnnouncement';
 import { defineStyles } from '@ui/shared/theme/defineStyles';
 import { FONTS, RADII, SPACING } from '@ui/shared/theme/tokens';
 import { usePalette } from '@ui/shared/theme/usePalette';
@@ -31,6 +32,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const { value, onChangeText, readOnly } = inputProps;
   const hasError = errorMessage !== undefined;
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>

@@ -30,16 +30,21 @@ async function runWithAdvisoryLock(pool: pg.Pool, lockName: string, task: () => 
 export function createJobRunner(jobs: Job[], pool: pg.Pool, logger: Logger) {
   const shutdownController = new AbortController();
   const timers: NodeJS.Timeout[] = [];
+  const activeRuns = new Set<Promise<void>>();
   let queue: WorkerUtils | undefined;
   let workerExit: Promise<void> | undefined;
 
   /** A failure is logged and not retried: the next interval is the retry. */
   async function runJob(job: Job) {
     const task = () => job.runOnce(shutdownController.signal);
+    const jobRun = job.isExclusive ? runWithAdvisoryLock(pool, job.name, task) : task();
+    activeRuns.add(jobRun);
     try {
-      await (job.isExclusive ? runWithAdvisoryLock(pool, job.name, task) : task());
+      await jobRun;
     } catch (error) {
       logger.error({ err: error, job: job.name }, 'Job failed');
+    } finally {
+      activeRuns.delete(jobRun);
     }
   }
 
@@ -79,6 +84,7 @@ export function createJobRunner(jobs: Job[], pool: pg.Pool, logger: Logger) {
       timers.forEach(clearInterval);
       shutdownController.abort();
       await workerExit;
+      await Promise.allSettled(activeRuns);
       await queue?.release();
     },
   };

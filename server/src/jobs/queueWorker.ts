@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { noop } from 'es-toolkit';
 import { Logger as WorkerLogger, run, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import type { Logger } from 'pino';
@@ -41,24 +42,31 @@ function startRunner({ pool, logger, taskList }: QueueWorkerOptions) {
   });
 }
 
+async function runUntilFailureOrAbort(options: QueueWorkerOptions, signal: AbortSignal) {
+  const runner = await startRunner(options);
+  const failure = new Promise(resolve =>
+    runner.events.once('pool:fatalError', resolve).once('worker:getJob:error', resolve),
+  );
+  await Promise.race([failure, once(runner.events, 'stop', { signal }).catch(noop)]);
+  // A failed runner stops, but its promise may never settle.
+  await Promise.race([failure, runner.stop()]);
+}
+
 /**
- * Runs queued jobs until `signal` aborts, and resolves when the last one has ended. A runner shuts
- * down for good if PostgreSQL fails to record one completed job, so a new runner replaces it.
+ * Runs queued jobs until `signal` aborts, with a new runner after every PostgreSQL error. A
+ * graphile-worker runner shuts down for good when it cannot record a completed job, and never
+ * gets a job if its first fetch fails.
  */
 export async function runQueueWorker(
   options: QueueWorkerOptions,
   signal: AbortSignal,
 ): Promise<void> {
-  const runnerExits: Promise<void>[] = [];
   while (!signal.aborted) {
     try {
-      const runner = await startRunner(options);
-      runnerExits.push(runner.promise);
-      await once(runner.events, 'pool:gracefulShutdown', { signal }).catch(() => runner.stop());
+      await runUntilFailureOrAbort(options, signal);
     } catch (error) {
-      options.logger.warn({ err: error }, 'Job runner could not start');
-      await sleep(RESTART_DELAY_MS);
+      options.logger.warn({ err: error }, 'Job runner failed');
     }
+    await sleep(RESTART_DELAY_MS, undefined, { signal }).catch(noop);
   }
-  await Promise.all(runnerExits);
 }

@@ -8,6 +8,7 @@ import { assertDatabaseIsMigrated } from './db/migrations.js';
 import type { Clock } from './domain/clock.js';
 import { createExpressApp } from './http/expressApp.js';
 import { createMetricsApp } from './http/metricsApp.js';
+import { createResponseCache } from './http/responseCache.js';
 import { createHealthRoutes } from './http/routes/healthRoutes.js';
 import { closeHttpServer, startListening } from './http/serverLifecycle.js';
 import { createJobRunner, JOB_POOL_SIZE } from './jobs/jobRunner.js';
@@ -38,10 +39,11 @@ export function createServer(config: Config, adapters: ServerAdapters) {
   const httpServer = http.createServer();
   const metricsServer = http.createServer(createMetricsApp(infrastructure.metrics));
   const pushSender = adapters.createPushSender(infrastructure);
+  const responseCache = createResponseCache();
 
   const game = createGameModule({ infrastructure });
-  const matchups = createMatchupModule({ game });
-  const market = createMarketModule({ game });
+  const matchups = createMatchupModule({ game, responseCache });
+  const market = createMarketModule({ game, responseCache });
   const devices = createDeviceModule({ infrastructure, game });
   const alerts = createAlertModule({ infrastructure, game, devices });
   const delivery = createDeliveryModule({

@@ -35,21 +35,3 @@ export function listRoundRobinPairs<Item>(
     return parity % 2 === 0 ? [first, second] : [second, first];
   });
 }
-
-/** Returns the first `count` matches without scanning the rest. */
-export function takeMatching<Item>(
-  items: readonly Item[],
-  count: number,
-  isMatch: (item: Item) => boolean,
-): Item[] {
-  const matches: Item[] = [];
-  for (const item of items) {
-    if (matches.length === count) {
-      break;
-    }
-    if (isMatch(item)) {
-      matches.push(item);
-    }
-  }
-  return matches;
-}

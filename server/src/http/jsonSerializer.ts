@@ -3,17 +3,22 @@
  * and a response copies the bytes.
  */
 
+export interface EncodedJson {
+  chunks: Buffer[];
+  unsharedByteCount: number;
+}
+
 /** Each encoding starts with a comma, so that a list of rows needs no chunk between them. */
 const encodingByRow = new WeakMap<object, Buffer>();
 
 /** Marks `row` as a list item that many responses hold. It must not change afterwards. */
 export function shareRow<Row extends object>(row: Row): Row {
-  encodingByRow.set(row, encodeRow(row));
+  encodingByRow.set(row, Buffer.from(formatRow(row)));
   return row;
 }
 
-function encodeRow(row: unknown): Buffer {
-  return Buffer.from(`,${JSON.stringify(row)}`);
+function formatRow(row: object): string {
+  return `,${JSON.stringify(row)}`;
 }
 
 function isObject(value: unknown): value is object {
@@ -27,15 +32,22 @@ function hasSharedRows(value: unknown): value is object {
     : isObject(value) && Object.values(value).some(hasSharedRows);
 }
 
-/** Returns the bytes of `JSON.stringify(body)`. */
-export function serializeJson(body: object): Buffer {
+/** `chunks` hold the bytes of `JSON.stringify(body)`. */
+export function encodeJson(body: object): EncodedJson {
   const chunks: Buffer[] = [];
+  let unsharedByteCount = 0;
   let pendingText = '';
 
+  function encodeText(text: string): Buffer {
+    const chunk = Buffer.from(text);
+    unsharedByteCount += chunk.length;
+    return chunk;
+  }
+
   function writeRows(rows: object[]) {
-    chunks.push(Buffer.from(`${pendingText}[`));
+    chunks.push(encodeText(`${pendingText}[`));
     rows.forEach((row, index) => {
-      const encoding = encodingByRow.get(row) ?? encodeRow(row);
+      const encoding = encodingByRow.get(row) ?? encodeText(formatRow(row));
       chunks.push(index === 0 ? encoding.subarray(','.length) : encoding);
     });
     pendingText = ']';
@@ -61,5 +73,10 @@ export function serializeJson(body: object): Buffer {
   }
 
   writeValue(body);
-  return Buffer.concat([...chunks, Buffer.from(pendingText)]);
+  chunks.push(encodeText(pendingText));
+  return { chunks, unsharedByteCount };
+}
+
+export function serializeJson(body: object): Buffer {
+  return Buffer.concat(encodeJson(body).chunks);
 }

@@ -15,6 +15,9 @@ export interface RouteInput<Contract extends RouteContract> {
 
 export type RouteResponse<Contract extends RouteContract> = z.output<Contract['response']>;
 
+/** A Buffer is a response that has already been serialised. */
+type RouteResult<Contract extends RouteContract> = RouteResponse<Contract> | Buffer;
+
 export interface Route {
   contract: RouteContract;
   handler: RequestHandler;
@@ -35,7 +38,7 @@ export function createRoute<Contract extends RouteContract>(
   contract: Contract,
   handleRequest: (
     input: RouteInput<Contract>,
-  ) => RouteResponse<Contract> | Promise<RouteResponse<Contract>>,
+  ) => RouteResult<Contract> | Promise<RouteResult<Contract>>,
 ): Route {
   return {
     contract,
@@ -46,8 +49,8 @@ export function createRoute<Contract extends RouteContract>(
         body: parseInput(contract.body, request.body, 'body'),
         request,
       } as RouteInput<Contract>;
-      const body = serializeJson(await handleRequest(input));
-      response.type('json').send(body);
+      const result = await handleRequest(input);
+      response.type('json').send(Buffer.isBuffer(result) ? result : serializeJson(result));
     },
   };
 }

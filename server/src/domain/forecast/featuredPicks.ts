@@ -10,7 +10,7 @@ const FEATURED_COUNT_BY_POSITION: Record<Position, number> = { GK: 2, DEF: 3, MI
 /** The free agents with the best outlook in each position: a one-line reason by player id. */
 export function selectFeaturedPicks(forecast: Forecast, ownership: Ownership): Map<number, string> {
   const picks = POSITIONS.flatMap(position =>
-    rankFreeAgents(forecast, ownership, position).slice(0, FEATURED_COUNT_BY_POSITION[position]),
+    rankFreeAgents(forecast, ownership, position, FEATURED_COUNT_BY_POSITION[position]),
   );
   return new Map(picks.map(pick => [pick.player.id, upperFirst(describeStrength(pick, forecast))]));
 }

@@ -2,6 +2,7 @@ import { groupBy, range, sumBy } from 'es-toolkit';
 import type { Ownership } from '../league.js';
 import { memoizeWeakly } from '../memoizeWeakly.js';
 import type { Position, SeasonSnapshot } from '../season.js';
+import { takeMatching } from '../takeMatching.js';
 import { predictEventRates } from './eventRates.js';
 import type { FixtureForecast, Forecast, PlayerForecast } from './forecast.js';
 import { predictTypicalGoals } from './goalsModel.js';
@@ -69,13 +70,16 @@ export function rankPlayers(forecast: Forecast, position: Position): readonly Pl
   return getOutlooksByPosition(forecast)[position] ?? [];
 }
 
-/** Unflagged players who can be signed now, best first. */
+/** Up to `limit` unflagged players who can be signed now, best first. */
 export function rankFreeAgents(
   forecast: Forecast,
   ownership: Ownership,
   position: Position,
+  limit = Infinity,
 ): PlayerOutlook[] {
-  return rankPlayers(forecast, position).filter(
+  return takeMatching(
+    rankPlayers(forecast, position),
+    limit,
     ({ player, projectedPoints }) =>
       projectedPoints > 0 &&
       player.status === 'available' &&

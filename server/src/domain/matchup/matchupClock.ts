@@ -5,11 +5,15 @@ import type { Fixture, IsoInstant } from '../season.js';
 
 /** The clock of the fixture that kicked off last among those in play for `lineups`. */
 export function getLiveMinute(lineups: readonly ScoredLineup[]): number | null {
-  const liveFixtures = lineups
-    .flatMap(listRemainingPicks)
-    .flatMap(pick => pick.fixtures)
-    .filter(fixture => fixture.state === 'live');
-  return sortBy(liveFixtures, ['kickoffAt', 'minute']).at(-1)?.minute ?? null;
+  const liveFixtures = new Set<Fixture>();
+  for (const lineup of lineups) {
+    for (const { fixtures } of listRemainingPicks(lineup)) {
+      fixtures
+        .filter(({ state }) => state === 'live')
+        .forEach(fixture => liveFixtures.add(fixture));
+    }
+  }
+  return sortBy([...liveFixtures], ['kickoffAt', 'minute']).at(-1)?.minute ?? null;
 }
 
 export function getNextKickoff(fixtures: readonly Fixture[]): IsoInstant | null {

@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit';
 import { findPerformance } from '../scoring/gameweekProgress.js';
 import type { ScoredLineup, ScoredPick } from '../scoring/scoredLineup.js';
-import { sumStatLines } from '../scoring/statLines.js';
 import type { FixturePerformance, ScoringRules } from '../season.js';
 
 const MAX_ACTIONS_NEEDED = 2;
@@ -21,7 +21,10 @@ export interface PendingPoints extends PendingAward {
 }
 
 function findProvisionalBonus({ stats }: ScoredPick): PendingAward | null {
-  const points = sumStatLines(stats.fixtures).get('bonus')?.points ?? 0;
+  const points = sumBy(
+    stats.fixtures,
+    ({ statLines }) => statLines.find(line => line.stat === 'bonus')?.points ?? 0,
+  );
   return points > 0 ? { kind: 'bonus', points, actionsNeeded: null } : null;
 }
 
@@ -56,13 +59,16 @@ function listAwards(
   lineups: readonly ScoredLineup[],
   findAward: (pick: ScoredPick) => PendingAward | null,
 ): PendingPoints[] {
-  return lineups.flatMap(({ entryId, picks }) =>
-    picks.flatMap(pick => {
+  const awards: PendingPoints[] = [];
+  for (const { entryId, picks } of lineups) {
+    for (const pick of picks) {
       const award = pick.isCounted ? findAward(pick) : null;
-      const { id: playerId, name: playerName } = pick.player;
-      return award ? [{ entryId, playerId, playerName, ...award }] : [];
-    }),
-  );
+      if (award) {
+        awards.push({ entryId, playerId: pick.player.id, playerName: pick.player.name, ...award });
+      }
+    }
+  }
+  return awards;
 }
 
 /** Points of counted players that are about to arrive or can still be lost, in an unsettled gameweek. */

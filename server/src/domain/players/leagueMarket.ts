@@ -17,16 +17,10 @@ export interface LeagueMarket {
   getStatus(playerId: number): MarketStatus;
 }
 
-/** Most players have this status. `getStatus` returns this very object for them. */
-export const DEFAULT_STATUS: MarketStatus = {
-  owner: null,
-  isLocked: false,
-  viaWaiver: false,
-  featuredReason: null,
-};
-
 /** For a player requested without a league. */
-export const EMPTY_MARKET: LeagueMarket = { getStatus: () => DEFAULT_STATUS };
+export const EMPTY_MARKET: LeagueMarket = {
+  getStatus: () => ({ owner: null, isLocked: false, viaWaiver: false, featuredReason: null }),
+};
 
 export function buildLeagueMarket(
   { league, ownership, transactions }: LeagueWithTransactions,
@@ -38,17 +32,18 @@ export function buildLeagueMarket(
     transactions,
     getLeagueCalendar(league, status).defaultGameweek,
   );
+  const entryById = new Map<number | undefined, LeagueEntry>(
+    league.entries.map(entry => [entry.entryId, entry]),
+  );
   return {
     getStatus(playerId) {
-      const ownerEntryId = ownership.ownerByPlayerId.get(playerId);
-      const isLocked = ownership.lockedPlayerIds.has(playerId);
-      const featuredReason = featuredReasons.get(playerId) ?? null;
-      if (ownerEntryId === undefined && !isLocked && featuredReason === null) {
-        return DEFAULT_STATUS;
-      }
-      const owner = league.entries.find(entry => entry.entryId === ownerEntryId) ?? null;
-      const viaWaiver = owner !== null && waiverGains.get(playerId) === owner.entryId;
-      return { owner, isLocked, viaWaiver, featuredReason };
+      const owner = entryById.get(ownership.ownerByPlayerId.get(playerId)) ?? null;
+      return {
+        owner,
+        isLocked: ownership.lockedPlayerIds.has(playerId),
+        viaWaiver: owner !== null && waiverGains.get(playerId) === owner.entryId,
+        featuredReason: featuredReasons.get(playerId) ?? null,
+      };
     },
   };
 }

@@ -40,10 +40,10 @@ function mergeChainedMoves(transactions: Transaction[]): Substitution[] {
 function scoreMove(move: Substitution, progress: GameweekProgress): ScoredMove {
   const outPlayer = progress.getPlayerProgress(move.outPlayerId);
   return {
-    ...move,
     inPoints: progress.getPlayerProgress(move.inPlayerId).points,
     outPoints: outPlayer.points,
     isOutPlayerAbsent: outPlayer.playStatus === 'done' && outPlayer.minutes === 0,
+    ...move,
   };
 }
 

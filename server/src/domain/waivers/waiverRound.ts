@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { LeagueWithTransactions, Trade, Transaction } from '../league.js';
-import { getGameweekProgress } from '../scoring/gameweekProgress.js';
-import type { Gameweek, SeasonSnapshot } from '../season.js';
+import type { GameweekProgress } from '../scoring/gameweekProgress.js';
+import type { GameStatus, Gameweek } from '../season.js';
 import {
   findContestedPicks,
   resolveClaims,
@@ -28,16 +28,14 @@ export interface WaiverRound extends ImpactSummary {
 }
 
 function summarizeImpact(
-  season: SeasonSnapshot,
   transactions: readonly Transaction[],
-  gameweek: number,
+  progress: GameweekProgress,
 ): ImpactSummary {
-  const progress = getGameweekProgress(season, gameweek);
   if (!progress.hasStarted) {
     return { impactGameweek: null, isImpactFinal: false, impacts: [] };
   }
   return {
-    impactGameweek: gameweek,
+    impactGameweek: progress.gameweek,
     isImpactFinal: progress.fixtures.every(fixture => fixture.state === 'finished'),
     impacts: computeWaiverImpacts(transactions, progress),
   };
@@ -45,12 +43,13 @@ function summarizeImpact(
 
 /** A league's moves for `gameweek`, with the impact of the previous gameweek's moves. */
 export function buildWaiverRound(
-  season: SeasonSnapshot,
+  status: GameStatus,
   leagueSnapshot: LeagueWithTransactions,
   gameweek: Gameweek,
+  previousProgress: GameweekProgress,
 ): WaiverRound {
   const transactions = leagueSnapshot.transactions ?? [];
-  const state = getRoundState(season.status, leagueSnapshot, gameweek.id);
+  const state = getRoundState(status, leagueSnapshot, gameweek.id);
   const claims = state === 'processed' ? resolveClaims(transactions, gameweek.id) : [];
   const signings = transactions.filter(
     move =>
@@ -59,11 +58,11 @@ export function buildWaiverRound(
   return {
     gameweek,
     state,
-    isFreeAgencyOpen: state === 'processed' && gameweek.id === season.status.nextGameweek,
+    isFreeAgencyOpen: state === 'processed' && gameweek.id === status.nextGameweek,
     claims,
     contestedPicks: findContestedPicks(claims),
     signings: sortBy(signings, ['submittedAt']),
     trades: leagueSnapshot.trades.filter(trade => trade.gameweek === gameweek.id),
-    ...summarizeImpact(season, transactions, gameweek.id - 1),
+    ...summarizeImpact(transactions, previousProgress),
   };
 }

@@ -1,20 +1,54 @@
-import { partition } from 'es-toolkit';
+import { partition, round } from 'es-toolkit';
 import type { z } from 'zod';
+import { projectPickPoints } from '../../domain/forecast/liveForecast.js';
 import { AVERAGE_ENTRY_ID } from '../../domain/league.js';
 import { listMatchupLineups } from '../../domain/matchup/leagueScores.js';
 import { getLiveMinute, getNextKickoff } from '../../domain/matchup/matchupClock.js';
 import { listPendingPoints } from '../../domain/matchup/pendingPoints.js';
 import { getWinRequirement } from '../../domain/matchup/winRequirement.js';
 import { compareByPosition } from '../../domain/scoring/formation.js';
-import type { ScoredLineup } from '../../domain/scoring/scoredLineup.js';
+import { isLeftOut } from '../../domain/scoring/gameweekProgress.js';
+import type { ScoredLineup, ScoredPick } from '../../domain/scoring/scoredLineup.js';
 import type { LeagueView } from '../../services/matchup/leagueView.js';
 import type { MatchupReport } from '../../services/matchup/matchupService.js';
 import type { matchupSchema } from '../contracts/matchup.js';
 import { presentOtherMatches, presentStanding, presentTeamScore } from './leagueTable.js';
-import { presentPicks } from './picks.js';
+import { presentPlayerFixtures, presentPlayerSummary } from './playerSummary.js';
+import { computeRowKey, createRowCache } from './rowCache.js';
 
 type MatchupResponse = z.output<typeof matchupSchema>;
 type TeamResponse = MatchupResponse['team'];
+type PickRow = TeamResponse['players'][number];
+
+const MAX_SLOT_COUNT = 100;
+
+const getPickRow = createRowCache<PickRow>();
+
+// Spreads come last: on Node 20, adding keys after a leading spread is many times slower.
+function presentPick(view: LeagueView, pick: ScoredPick, viaWaiver: boolean): PickRow {
+  const { player, playStatus } = pick;
+  return {
+    slot: pick.slot,
+    isCounted: pick.isCounted,
+    playStatus,
+    isLeftOut: isLeftOut(pick),
+    minutes: pick.minutes,
+    points: pick.points,
+    projectedPoints:
+      playStatus === 'done' ? null : round(projectPickPoints(view.liveForecast, pick), 1),
+    fixtures: presentPlayerFixtures(view.season, pick, view.scores.isSettled),
+    ...presentPlayerSummary(view.season, player, viaWaiver),
+  };
+}
+
+function getSharedPick(view: LeagueView, entryId: number, pick: ScoredPick): PickRow {
+  const { player, slot, isCounted } = pick;
+  const viaWaiver = view.waiverGains.get(player.id) === entryId;
+  const pickId = player.id * MAX_SLOT_COUNT + slot;
+  const key = computeRowKey(pickId, isCounted, viaWaiver, view.scores.isSettled);
+  // There is one live forecast per season snapshot and gameweek.
+  return getPickRow(view.liveForecast, key, () => presentPick(view, pick, viaWaiver));
+}
 
 function presentTeam(
   view: LeagueView,
@@ -29,7 +63,7 @@ function presentTeam(
     isAverage: entryId === AVERAGE_ENTRY_ID,
     projectedScore,
     playersLeft,
-    players: presentPicks(view, entryId, orderedPicks),
+    players: orderedPicks.map(pick => getSharedPick(view, entryId, pick)),
     autoSubs,
     ...presentTeamScore(view, entryId),
   };

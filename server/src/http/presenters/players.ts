@@ -1,6 +1,4 @@
-import { memoize, pick, round, sortBy } from 'es-toolkit';
-import { memoizeWeakly } from '../../domain/memoizeWeakly.js';
-import { DEFAULT_STATUS, EMPTY_MARKET } from '../../domain/players/leagueMarket.js';
+import { pick, round, sortBy } from 'es-toolkit';
 import type { PlayerListing } from '../../domain/players/playerCatalog.js';
 import { createGameweekProgress } from '../../domain/scoring/gameweekProgress.js';
 import type { Fixture, GameweekStats, SeasonSnapshot } from '../../domain/season.js';
@@ -15,11 +13,11 @@ import type {
   listPlayersContract,
   listSuggestionsContract,
 } from '../contracts/players.js';
-import { shareRow } from '../jsonSerializer.js';
 import type { RouteResponse } from '../route.js';
 import { getClubShortName, presentPlayerFixtures, presentPlayerSummary } from './playerSummary.js';
+import { computeRowKey, createRowCache } from './rowCache.js';
 
-type RowContext = Pick<MarketContext, 'snapshot' | 'market'>;
+const getListedRow = createRowCache<ReturnType<typeof presentListedPlayer>>();
 
 function presentUpcomingFixture(snapshot: SeasonSnapshot, clubId: number, fixture: Fixture) {
   const isHome = fixture.homeClubId === clubId;
@@ -33,7 +31,7 @@ function presentUpcomingFixture(snapshot: SeasonSnapshot, clubId: number, fixtur
 }
 
 function presentProjectedPlayer(
-  { snapshot, market }: RowContext,
+  { snapshot, market }: MarketContext,
   { player, projectedPoints }: PlayerListing,
 ) {
   return {
@@ -42,7 +40,7 @@ function presentProjectedPlayer(
   };
 }
 
-function presentListedPlayer(context: RowContext, listing: PlayerListing) {
+function presentListedPlayer(context: MarketContext, listing: PlayerListing) {
   const { player, cleanSheetProbability, upcoming } = listing;
   const { isLocked, featuredReason } = context.market.getStatus(player.id);
   return {
@@ -63,11 +61,13 @@ function presentListedPlayer(context: RowContext, listing: PlayerListing) {
   };
 }
 
-const getDefaultRowPresenter = memoizeWeakly((snapshot: SeasonSnapshot) =>
-  memoize((listing: PlayerListing) =>
-    shareRow(presentListedPlayer({ snapshot, market: EMPTY_MARKET }, listing)),
-  ),
-);
+function getSharedListedPlayer(context: MarketContext, listing: PlayerListing) {
+  const { id } = listing.player;
+  const { isLocked, viaWaiver, featuredReason } = context.market.getStatus(id);
+  // A player has the same reason in every league that features him.
+  const key = computeRowKey(id, isLocked, viaWaiver, featuredReason !== null);
+  return getListedRow(context.snapshot, key, () => presentListedPlayer(context, listing));
+}
 
 function presentPlayedGameweek(snapshot: SeasonSnapshot, playerId: number, stats: GameweekStats) {
   const progress = createGameweekProgress(snapshot.players, stats).getPlayerProgress(playerId);
@@ -82,14 +82,9 @@ function presentPlayedGameweek(snapshot: SeasonSnapshot, playerId: number, stats
 export function presentPlayerList(
   result: PlayerListResult,
 ): RouteResponse<typeof listPlayersContract> {
-  const presentDefaultRow = getDefaultRowPresenter(result.snapshot);
   return {
     updatedAt: result.updatedAt,
-    players: result.listings.map(listing =>
-      result.market.getStatus(listing.player.id) === DEFAULT_STATUS
-        ? presentDefaultRow(listing)
-        : presentListedPlayer(result, listing),
-    ),
+    players: result.listings.map(listing => getSharedListedPlayer(result, listing)),
   };
 }
 

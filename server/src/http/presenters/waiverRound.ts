@@ -1,19 +1,28 @@
-import { compact, pick, uniq } from 'es-toolkit';
+import { compact, flatten, pick, uniq } from 'es-toolkit';
 import { indexWaiverGains } from '../../domain/matchup/waiverGains.js';
+import type { Player, SeasonSnapshot } from '../../domain/season.js';
 import type { WaiverRound } from '../../domain/waivers/waiverRound.js';
 import type { WaiverRoundResult } from '../../services/waivers/waiverService.js';
 import type { getWaiverRoundContract } from '../contracts/waivers.js';
 import type { RouteResponse } from '../route.js';
 import { presentPlayerSummary } from './playerSummary.js';
+import { computeRowKey, createRowCache } from './rowCache.js';
+
+const getSummaryRow = createRowCache<ReturnType<typeof presentPlayerSummary>>();
+
+function getSharedSummary(snapshot: SeasonSnapshot, player: Player, viaWaiver: boolean) {
+  const key = computeRowKey(player.id, viaWaiver);
+  return getSummaryRow(snapshot, key, () => presentPlayerSummary(snapshot, player, viaWaiver));
+}
 
 function listReferencedPlayerIds({ claims, signings, trades, impacts }: WaiverRound): number[] {
   const moves = [
     ...claims,
     ...signings,
-    ...trades.flatMap(trade => trade.items),
-    ...impacts.flatMap(impact => impact.moves),
+    ...flatten(trades.map(trade => trade.items)),
+    ...flatten(impacts.map(impact => impact.moves)),
   ];
-  return uniq(moves.flatMap(move => [move.inPlayerId, move.outPlayerId]));
+  return uniq(flatten(moves.map(move => [move.inPlayerId, move.outPlayerId])));
 }
 
 export function presentWaiverRound(
@@ -36,9 +45,7 @@ export function presentWaiverRound(
     waiversAt: round.gameweek.waiversAt,
     deadlineAt: round.gameweek.deadlineAt,
     teams: league.entries.map(entry => pick(entry, ['entryId', 'teamName', 'waiverPick'])),
-    players: players.map(player =>
-      presentPlayerSummary(snapshot, player, waiverGains.has(player.id)),
-    ),
+    players: players.map(player => getSharedSummary(snapshot, player, waiverGains.has(player.id))),
     claims: round.claims,
     contestedPicks: round.contestedPicks,
     signings: round.signings.map(signing =>

@@ -6,15 +6,20 @@ import { getTimelineContract } from '../contracts/timeline.js';
 import { presentMatchup } from '../presenters/matchup.js';
 import { presentReview } from '../presenters/review.js';
 import { presentTimeline } from '../presenters/timeline.js';
+import type { ResponseCache } from '../responseCache.js';
 import { createRoute, type Route } from '../route.js';
 
 export function createMatchupRoutes(
   matchupService: MatchupService,
   timelineService: TimelineService,
+  responseCache: ResponseCache,
 ): Route[] {
   return [
     createRoute(getMatchupContract, async ({ params, query }) =>
-      presentMatchup(await matchupService.getMatchup({ ...params, ...query })),
+      responseCache.getBody(
+        await matchupService.prepareMatchup({ ...params, ...query }),
+        presentMatchup,
+      ),
     ),
     createRoute(getTimelineContract, async ({ params, query }) =>
       presentTimeline(await timelineService.getTimeline({ ...params, ...query })),

@@ -1,3 +1,4 @@
+import { flatten } from 'es-toolkit';
 import { isLeagueIndexed } from '../../db/teamIndexRepository.js';
 import { getLeagueFreshness } from '../../domain/ingestion/leagueFreshness.js';
 import { isSettledIn, listDueEntryIds, type Lineups } from '../../domain/ingestion/lineups.js';
@@ -109,7 +110,7 @@ export function createLeagueReader(
         gameweeks.map(gameweek => cache.getTransactions(key, gameweek)),
       );
       return {
-        transactions: lists.every(list => list !== null) ? lists.flat() : null,
+        transactions: lists.every(list => list !== null) ? flatten(lists) : null,
         ...snapshot,
       };
     },

@@ -4,7 +4,9 @@ import { getLeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
 import { getTeamMatchup, type TeamMatchup } from '../../domain/matchup/leagueScores.js';
 import { reviewMatchup, type Review } from '../../domain/matchup/review.js';
 import type { IsoInstant } from '../../domain/season.js';
+import { createSingleFlight } from '../../domain/singleFlight.js';
 import type { LeagueReader, SeasonReader } from '../game/gameReader.js';
+import { formatDataVersion, type VersionedQuery } from '../versionedQuery.js';
 import { loadLeagueView, type LeagueView, type LeagueViewSource } from './leagueView.js';
 
 const MAX_CACHED_VIEWS = 2000;
@@ -34,26 +36,25 @@ interface MatchupServiceDependencies {
 
 export type MatchupService = ReturnType<typeof createMatchupService>;
 
-export function createMatchupService({ seasonReader, leagueReader }: MatchupServiceDependencies) {
-  const views = new LRUCache<string, LeagueView, LeagueViewSource>({
-    max: MAX_CACHED_VIEWS,
-    ignoreFetchAbort: true,
-    fetchMethod: (_key, _staleView, { context }) => loadLeagueView(leagueReader, context),
-  });
+/** A failed read of the official subs changes no version, and only a new load retries it. */
+function awaitsOfficialResults(view: LeagueView): boolean {
+  return view.progress.isSettled && !view.scores.isSettled;
+}
 
-  async function getLeagueView(source: LeagueViewSource): Promise<LeagueView> {
-    const { season, leagueSnapshot, gameweek } = source;
-    const dataVersion = `${season.season}:${season.version}:${leagueSnapshot.version}`;
-    const key = `${leagueSnapshot.league.id}:${gameweek}:${dataVersion}`;
-    const view = await views.forceFetch(key, { context: source });
-    // A failed read of the official subs changes no version, and only a new load retries it.
-    if (view.progress.isSettled && !view.scores.isSettled) {
-      views.delete(key);
+export function createMatchupService({ seasonReader, leagueReader }: MatchupServiceDependencies) {
+  const views = new LRUCache<string, LeagueView>({ max: MAX_CACHED_VIEWS });
+  const mergeViewLoads = createSingleFlight<LeagueView>();
+
+  async function getLeagueView(key: string, source: LeagueViewSource): Promise<LeagueView> {
+    const view =
+      views.get(key) ?? (await mergeViewLoads(key, () => loadLeagueView(leagueReader, source)));
+    if (!awaitsOfficialResults(view)) {
+      views.set(key, view);
     }
     return view;
   }
 
-  async function getMatchup(request: MatchupRequest): Promise<MatchupReport> {
+  async function prepareMatchup(request: MatchupRequest): Promise<VersionedQuery<MatchupReport>> {
     const { snapshot: season, updatedAt } = await seasonReader.getSeason(request.season);
     const leagueSnapshot = await leagueReader.getLeagueByEntry(request.entryId);
     const calendar = getLeagueCalendar(leagueSnapshot.league, season.status);
@@ -66,8 +67,21 @@ export function createMatchupService({ seasonReader, leagueReader }: MatchupServ
         `Gameweek ${gameweek} is outside the league's range ${firstGameweek} to ${latestGameweek}`,
       );
     }
-    const view = await getLeagueView({ season, leagueSnapshot, calendar, gameweek });
-    return { updatedAt, deadlineAt, view, matchup: getTeamMatchup(view.scores, request.entryId) };
+    const viewKey = `${formatDataVersion(season, leagueSnapshot)}:${gameweek}`;
+    return {
+      updatedAt,
+      key: `matchup:${request.entryId}:${viewKey}`,
+      isIncomplete: ({ view }) => awaitsOfficialResults(view),
+      async loadResult() {
+        const view = await getLeagueView(viewKey, { season, leagueSnapshot, calendar, gameweek });
+        const matchup = getTeamMatchup(view.scores, request.entryId);
+        return { updatedAt, deadlineAt, view, matchup };
+      },
+    };
+  }
+
+  async function getMatchup(request: MatchupRequest): Promise<MatchupReport> {
+    return (await prepareMatchup(request)).loadResult();
   }
 
   async function getReview(request: MatchupRequest): Promise<ReviewReport> {
@@ -82,5 +96,5 @@ export function createMatchupService({ seasonReader, leagueReader }: MatchupServ
     return { ...report, review };
   }
 
-  return { getMatchup, getReview };
+  return { prepareMatchup, getMatchup, getReview };
 }

@@ -3,6 +3,8 @@ import type { LeagueWithTransactions } from '../../domain/league.js';
 import { getLeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
 import { buildWaiverRound, type WaiverRound } from '../../domain/waivers/waiverRound.js';
 import type { LeagueReader, SeasonReader, SeasonState } from '../game/gameReader.js';
+import { getSharedProgress } from '../matchup/progressCache.js';
+import { formatDataVersion, type VersionedQuery } from '../versionedQuery.js';
 
 export interface WaiverRoundQuery {
   leagueId: number;
@@ -21,7 +23,7 @@ export type WaiverService = ReturnType<typeof createWaiverService>;
 
 export function createWaiverService(seasonReader: SeasonReader, leagueReader: LeagueReader) {
   return {
-    async getRound(query: WaiverRoundQuery): Promise<WaiverRoundResult> {
+    async prepareRound(query: WaiverRoundQuery): Promise<VersionedQuery<WaiverRoundResult>> {
       const { snapshot, updatedAt } = await seasonReader.getSeason(query.season);
       const leagueSnapshot = await leagueReader.getLeague(query.leagueId);
       const defaultGameweek = getLeagueCalendar(
@@ -33,12 +35,17 @@ export function createWaiverService(seasonReader: SeasonReader, leagueReader: Le
       if (!gameweek) {
         throw new ApplicationError('gameweekNotFound', `Gameweek ${gameweekId} does not exist`);
       }
-      const league = await leagueReader.attachTransactions(leagueSnapshot, [
-        gameweekId - 1,
-        gameweekId,
-      ]);
-      const round = buildWaiverRound(snapshot, league, gameweek);
-      return { snapshot, updatedAt, leagueSnapshot: league, defaultGameweek, round };
+      return {
+        updatedAt,
+        key: `waivers:${formatDataVersion(snapshot, leagueSnapshot)}:${gameweekId}`,
+        async loadResult() {
+          const gameweekIds = [gameweekId - 1, gameweekId];
+          const league = await leagueReader.attachTransactions(leagueSnapshot, gameweekIds);
+          const previousProgress = getSharedProgress(snapshot, gameweekId - 1);
+          const round = buildWaiverRound(snapshot.status, league, gameweek, previousProgress);
+          return { snapshot, updatedAt, leagueSnapshot: league, defaultGameweek, round };
+        },
+      };
     },
   };
 }

@@ -16,7 +16,7 @@ const LIVE_PATH = /^\/event\/\d+\/live$/;
 const pushSchema = z.object({ data: z.object({ kind: z.string() }) });
 
 /** Links a new device to the team and stores its lineups. */
-export async function followTeam(server: DeployedProcess, entryId: number = DEMO_ENTRY_ID) {
+export async function followTeam(server: DeployedProcess, entryId = DEMO_ENTRY_ID) {
   await waitUntilReady(server);
   const device = await registerDeviceWithTeams(server.api, [entryId]);
   // Reminders depend on the date of the test run, and injury alerts on a slower job than the poll.

@@ -13,7 +13,7 @@ process.env.SCREENSHOT_DIRECTORY = path.resolve(process.env.INIT_CWD ?? '', outp
 
 const { status } = spawnSync(
   'playwright',
-  ['test', '--config=e2e', '--project=screenshots', ...playwrightArguments],
+  ['test', '--project=screenshots', '--config=e2e', ...playwrightArguments],
   { stdio: 'inherit' },
 );
 process.exit(status ?? 1);

@@ -41,6 +41,9 @@ test('connect and teams', async ({ phone, captureScreen }) => {
   await phone.failRequests();
   await phone.enterText('Team name', 'Athletic');
   await captureScreen('connect-error', getButton('Try again'));
+
+  await phone.pressButton('Back');
+  await captureScreen('matchup-reconnecting', getText('Reconnecting'));
 });
 
 test('new season', async ({ phone, backend, captureScreen }) => {

@@ -46,7 +46,7 @@ test('long names at 320 pt', async ({ phone, captureScreen }) => {
   await getButton(/, Form/)
     .first()
     .click();
-  await captureScreen('player-320pt', getText('Free agent'));
+  await captureScreen('player-320pt', getButton(/^Watch /));
 
   await phone.pressButton('Back');
   await phone.openTab('Alerts');

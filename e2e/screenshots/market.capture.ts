@@ -77,8 +77,9 @@ test('players', async ({ phone, backend, captureScreen }) => {
   await captureScreen('player-free-agent', getText('Free agent'));
 
   await phone.pressButton('Back');
-  await phone.longPressButton(matchLabel(first.name));
-  await captureScreen('free-agents-selection', getText(`Compare ${first.name} with…`));
+  const selectionHint = getText('Tap another player');
+  await phone.longPressButton(matchLabel(first.name), selectionHint);
+  await captureScreen('free-agents-selection', selectionHint);
 
   await phone.pressButton(matchLabel(second.name));
   await captureScreen('compare', getElement('img', /^Points per gameweek/));

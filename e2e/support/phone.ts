@@ -1,11 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { noop } from 'es-toolkit';
 import type { ServerMessage } from '../../server/src/http/socket/connection.js';
 import type { Backend } from './backend.js';
 
 /** At this size the preview draws the phone in a frame, with its lock screen beside it. */
 const LOCK_SCREEN_VIEWPORT = { width: 1240, height: 900 };
-const LONG_PRESS_DURATION_MS = 1500;
 
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
@@ -29,7 +28,7 @@ function recordSocketMessages(page: Page): ServerMessage[] {
 }
 
 /** One installation of the app. A name given as a string must match in full. */
-export function createPhone(page: Page, { apiUrl, controlsUrl }: Backend) {
+export function createPhone(page: Page, { apiUrl, controlsUrl, clock }: Backend) {
   const screen = page.getByRole('main');
   const getElement = (role: Role, name?: Name) => screen.getByRole(role, { name, exact: true });
 
@@ -41,8 +40,6 @@ export function createPhone(page: Page, { apiUrl, controlsUrl }: Backend) {
     getButton: (name: Name) => getElement('button', name),
     getText: (text: Name) => screen.getByText(text, { exact: true }).filter({ visible: true }),
     pressButton: (name: Name) => getElement('button', name).click(),
-    longPressButton: (name: Name) =>
-      getElement('button', name).click({ delay: LONG_PRESS_DURATION_MS }),
     setOffline: (isOffline: boolean) => page.context().setOffline(isOffline),
     openTab: (name: string) => getElement('tab', name).click(),
     enterText: (label: string, text: string) => getElement('textbox', label).fill(text),
@@ -51,6 +48,23 @@ export function createPhone(page: Page, { apiUrl, controlsUrl }: Backend) {
       const parameters = { api: apiUrl, controls: controlsUrl, permission: 'granted', ...options };
       await page.goto(`/?${new URLSearchParams(parameters).toString()}`);
       await expect(screen).not.toBeEmpty();
+    },
+
+    /** Holds the button until `effect` appears. */
+    async longPressButton(name: Name, effect: Locator) {
+      await getElement('button', name).hover();
+      await page.mouse.down();
+      await expect(effect).toBeVisible();
+      await page.mouse.up();
+    },
+
+    /** The app polls the controls for the simulated time, so it lags after the clock moves. */
+    async waitForClockSync() {
+      await page.waitForResponse(
+        async response =>
+          response.url() === `${controlsUrl}/state` &&
+          (await response.text()).includes(clock.now().toISOString()),
+      );
     },
 
     /** Later API requests get no response. The socket stays open. */

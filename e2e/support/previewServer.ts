@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { noop } from 'es-toolkit';
 import Metro from 'metro';
 import { startHttpListener } from '../../server/dev/httpListener.js';
 
@@ -11,7 +12,8 @@ async function buildBundle(): Promise<string> {
   const config = await Metro.loadConfig({
     config: path.join(PREVIEW_DIRECTORY, 'metro.config.js'),
   });
-  const { code } = await Metro.runBuild(config, {
+  const silentConfig = { ...config, reporter: { update: noop } };
+  const { code } = await Metro.runBuild(silentConfig, {
     entry: path.join(PREVIEW_DIRECTORY, 'main.tsx'),
     platform: 'web',
     dev: true,

@@ -7,7 +7,6 @@ import {
   addTeam,
   getTeamSwitcher,
   launchWithTeam,
-  matchLabel,
   toggleAlertCategory,
 } from '../support/journeys.js';
 import { expectSinglePush } from '../support/pushes.js';

@@ -18,6 +18,7 @@ test('a feed outage shows "Scores delayed" with the last score until the feed re
 
   await backend.setFeedOutage(true);
   await backend.advanceClockBy(5 * MINUTE_MS);
+  await phone.waitForClockSync();
   await phone.page.clock.fastForward(LIVE_REFRESH_INTERVAL_MS);
 
   await expect(phone.getElement('alert')).toContainText(/Scores delayed.*Last updated 16:16/);

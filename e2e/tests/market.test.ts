@@ -83,8 +83,8 @@ test('acceptance check 9: Compare shows two selected players and a chart, and sw
   await launchWithTeam(phone, USER_TEAM);
   await phone.openTab('Free Agents');
 
-  await phone.longPressButton(matchLabel(first.name));
-  await phone.longPressButton(matchLabel(second.name));
+  await phone.longPressButton(matchLabel(first.name), phone.getText('Tap another player'));
+  await phone.longPressButton(matchLabel(second.name), phone.getElement('heading', 'Compare'));
   await expectComparison(first.name, second.name);
 
   await phone.pressButton(`Swap ${second.name}`);

@@ -11,7 +11,7 @@ const LIVE_FEED = {
   classicUrl: 'https://fantasy.premierleague.com/api',
 };
 
-const SUGGESTED_LEAGUE_IDS = [
+const EXAMPLE_LEAGUE_IDS = [
   LEAGUE_IDS.headToHead,
   LEAGUE_IDS.classic,
   LEAGUE_IDS.oddSized,
@@ -46,6 +46,6 @@ export async function startDevFeed(
   }
   const feed = await startSimulatedFeed({ clock });
   scheduleOpeningGoals(feed);
-  const suggestedTeams = SUGGESTED_LEAGUE_IDS.map(id => getItem(feed.getLeague(id).entries, 0));
+  const suggestedTeams = EXAMPLE_LEAGUE_IDS.map(id => getItem(feed.getLeague(id).entries, 0));
   return { kind: 'simulated', suggestedTeams, ...feed };
 }

@@ -10,6 +10,6 @@ const stateSchema = z.object({
   dismissedWindowIds: createListSchema(z.string()),
 });
 
-export function createNotificationsStore() {
+export function createNotificationStateStore() {
   return createPersistedStore('notifications', stateSchema);
 }

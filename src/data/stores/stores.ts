@@ -3,7 +3,7 @@ import type { PermissionState } from '@domain/pushService';
 import type { ErrorCode } from '../api/types';
 import { createAlertSettingsStore } from './alertSettingsStore';
 import { createCompareStore } from './compareStore';
-import { createNotificationsStore } from './notificationsStore';
+import { createNotificationStateStore } from './notificationsStore';
 import { createPendingChangesStore, type ProfileChange } from './pendingChangesStore';
 import { createSessionStore } from './sessionStore';
 import { createTeamLinksStore } from './teamLinksStore';
@@ -34,7 +34,7 @@ export function createStores() {
     compare: createCompareStore(),
     session: createSessionStore(),
     pendingChanges: createPendingChangesStore(),
-    notifications: createNotificationsStore(),
+    notifications: createNotificationStateStore(),
     runtime: createStore<RuntimeState>(() => ({
       isRestored: false,
       isOnline: true,

@@ -8,18 +8,18 @@ import {
   type LeagueMatch,
 } from '../leagues/standings.js';
 
-interface StandingRow {
+interface EntryTotals {
   league_entry: number;
   total: number;
   points_for?: number;
 }
 
-function compareRows(first: StandingRow, second: StandingRow): number {
+function compareRows(first: EntryTotals, second: EntryTotals): number {
   return second.total - first.total || (second.points_for ?? 0) - (first.points_for ?? 0);
 }
 
 /** Level teams share a rank. Ranks are null until somebody has points. */
-function getRank(rows: StandingRow[], leagueEntryId: number): number | null {
+function getRank(rows: EntryTotals[], leagueEntryId: number): number | null {
   const row = rows.find(candidate => candidate.league_entry === leagueEntryId);
   if (!row || rows.every(({ total }) => total === 0)) {
     return null;
@@ -27,7 +27,7 @@ function getRank(rows: StandingRow[], leagueEntryId: number): number | null {
   return 1 + rows.filter(other => compareRows(other, row) < 0).length;
 }
 
-function addRanks<Row extends StandingRow>(rows: Row[], previousRows: StandingRow[]) {
+function addRanks<Row extends EntryTotals>(rows: Row[], previousRows: EntryTotals[]) {
   return rows.toSorted(compareRows).map((row, index) => {
     const rank = getRank(rows, row.league_entry);
     return {

@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit';
 import { getReviewLink } from '../deepLinks.js';
 import { getMatchResult, type TeamMatchup } from '../matchup/leagueScores.js';
 import type { MatchupChange } from './matchupChange.js';
-import { formatScore } from './scoreWording.js';
+import { formatLineupScores } from './scoreWording.js';
 import { identifyCorrection, type AlertIdentity, type TeamAlert } from './teamAlert.js';
 import { formatCount, formatOrdinal } from './wording.js';
 
@@ -19,7 +19,7 @@ function describeOutcome({ matchup, opponentName, teamCount }: MatchupChange): s
     return `${formatOrdinal(gameweekRank)} of ${teamCount} this week with ${formatCount(team.score, 'point')}`;
   }
   const verb = VERB_BY_RESULT[getMatchResult(team.score, opponent.score)];
-  return `you ${verb} ${opponentName} ${formatScore(team, opponent)}`;
+  return `you ${verb} ${opponentName} ${formatLineupScores(team, opponent)}`;
 }
 
 /** The result when the matchup reaches full time, and a correction if it changes afterwards. */

@@ -2,7 +2,7 @@ import type { ScoredLineup } from '../scoring/scoredLineup.js';
 import type { MatchupChange } from './matchupChange.js';
 import { formatCount, formatOrdinal } from './wording.js';
 
-export function formatScore(team: ScoredLineup, opponent: ScoredLineup): string {
+export function formatLineupScores(team: ScoredLineup, opponent: ScoredLineup): string {
   return `${team.score}–${opponent.score}`;
 }
 
@@ -16,7 +16,7 @@ export function describeScore({ matchup, opponentName }: MatchupChange): string 
   if (!opponent) {
     return `You're ${formatOrdinal(gameweekRank)} this week on ${formatCount(team.score, 'point')}.`;
   }
-  const score = formatScore(team, opponent);
+  const score = formatLineupScores(team, opponent);
   return team.score === opponent.score
     ? `You're level with ${opponentName} at ${score}.`
     : `${describeLead(team, opponent)} ${opponentName} ${score}.`;
@@ -30,5 +30,5 @@ export function describeScoreBriefly(change: MatchupChange): string {
   }
   const lead = team.score === opponent.score ? "It's" : describeLead(team, opponent);
   const remainder = team.playersLeft > 0 ? ` with ${team.playersLeft} left to play` : '';
-  return `${lead} ${formatScore(team, opponent)}${remainder}.`;
+  return `${lead} ${formatLineupScores(team, opponent)}${remainder}.`;
 }

@@ -1,5 +1,5 @@
 import type { IsoInstant } from '../season.js';
-import type { PlayerProfile } from './forecastInput.js';
+import type { PlayerAttributes } from './forecastInput.js';
 import { AVAILABILITY_PARAMETERS } from './parameters.js';
 
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
@@ -9,7 +9,7 @@ const RETURN_DATE_PATTERN = new RegExp(`(?:Expected back|until) (\\d{1,2}) (${MO
  * Epoch milliseconds of a flagged player's return. The feed usually gives the date only in the
  * news text and without a year: "Knee injury - Expected back 5 Jan".
  */
-export function findReturnTime(player: PlayerProfile): number | null {
+export function findReturnTime(player: PlayerAttributes): number | null {
   if (player.expectedReturnAt !== null) {
     return Date.parse(player.expectedReturnAt);
   }
@@ -23,7 +23,7 @@ export function findReturnTime(player: PlayerProfile): number | null {
   return Date.UTC(year, month, Number(day));
 }
 
-function isFlaggedAt(player: PlayerProfile, kickoffAt: IsoInstant | null): boolean {
+function isFlaggedAt(player: PlayerAttributes, kickoffAt: IsoInstant | null): boolean {
   const isLaterNews =
     kickoffAt !== null &&
     player.newsAddedAt !== null &&
@@ -36,7 +36,7 @@ function isFlaggedAt(player: PlayerProfile, kickoffAt: IsoInstant | null): boole
  * the one that his flag describes.
  */
 export function estimateAvailability(
-  player: PlayerProfile,
+  player: PlayerAttributes,
   kickoffAt: IsoInstant | null,
   gameweeksAhead: number,
 ): number {

@@ -1,4 +1,4 @@
-import type { PlayerProfile } from './forecastInput.js';
+import type { PlayerAttributes } from './forecastInput.js';
 import type { ExpectedGoals } from './goalsModel.js';
 import { isAppearance, MATCH_MINUTES, type MatchRecord } from './matchHistory.js';
 import { GOALS_PARAMETERS, RATE_PARAMETERS } from './parameters.js';
@@ -23,7 +23,7 @@ export interface EventRates {
   yellowCards: number;
 }
 
-function getDraftRankFactor({ draftRank }: PlayerProfile): number {
+function getDraftRankFactor({ draftRank }: PlayerAttributes): number {
   const { neutralDraftRank, draftRankOffset, draftRankExponent } = RATE_PARAMETERS;
   return draftRank === null
     ? 1
@@ -45,7 +45,7 @@ function blendAssists(match: MatchRecord): number {
 }
 
 export function estimatePlayerRates(
-  player: PlayerProfile,
+  player: PlayerAttributes,
   history: readonly MatchRecord[],
 ): PlayerRates {
   const parameters = RATE_PARAMETERS;

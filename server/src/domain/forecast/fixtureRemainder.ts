@@ -9,7 +9,7 @@ import type {
 import type { DistributionCase } from './distribution.js';
 import type { EventRates } from './eventRates.js';
 import type { FixtureForecast, Forecast } from './forecast.js';
-import { getStatValue, isStart } from './matchHistory.js';
+import { getPerformanceStat, isStart } from './matchHistory.js';
 import {
   getMinutesLeft,
   listBenchScenarios,
@@ -39,7 +39,7 @@ function listInPlayScenarios(
 ): MinutesScenario[] {
   const hasStarted = isStart(stats, performance);
   const isSubstituted = hasStarted && performance.minutes < clockMinute - CLOCK_TOLERANCE_MINUTES;
-  if (isSubstituted || getStatValue(performance, 'redCards') > 0) {
+  if (isSubstituted || getPerformanceStat(performance, 'redCards') > 0) {
     return [{ probability: 1, minutes: 0 }];
   }
   return hasStarted
@@ -67,7 +67,7 @@ function readLiveSituation(
       goalsConceded: goalsConceded ?? 0,
       saves: performance.saveCount,
       defensiveActions: performance.defensiveActionCount,
-      bonus: getStatValue(performance, 'bonus'),
+      bonus: getPerformanceStat(performance, 'bonus'),
       fixtureMinutesLeft: getMinutesLeft(clockMinute),
     },
     scenarios: listInPlayScenarios(role, stats, performance, clockMinute),

@@ -7,7 +7,7 @@ import {
   type PlayerRates,
   predictEventRates,
 } from './eventRates.js';
-import type { ForecastInput, PlayerProfile, ScheduledFixture } from './forecastInput.js';
+import type { ForecastInput, PlayerAttributes, ScheduledFixture } from './forecastInput.js';
 import { fitGoalsModel, type GoalsModel, predictGoals } from './goalsModel.js';
 import { buildMatchHistories, type MatchRecord } from './matchHistory.js';
 import { adjustForCompetition } from './squadCompetition.js';
@@ -22,7 +22,7 @@ export interface FixtureForecast {
 }
 
 export interface PlayerForecast {
-  player: PlayerProfile;
+  player: PlayerAttributes;
   /** Newest first. */
   history: readonly MatchRecord[];
   role: SquadRole;

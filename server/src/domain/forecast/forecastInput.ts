@@ -31,7 +31,7 @@ const SCHEDULE_FIELDS = [
   'awayDifficulty',
 ] as const;
 
-export interface PlayerProfile extends Pick<Player, (typeof PLAYER_FIELDS)[number]> {
+export interface PlayerAttributes extends Pick<Player, (typeof PLAYER_FIELDS)[number]> {
   /** Teammates in the same position with a better draft rank; null without a draft rank. */
   depthIndex: number | null;
 }
@@ -49,7 +49,7 @@ export interface ForecastInput {
   gameweeks: readonly number[];
   rules: ScoringRules;
   clubs: ReadonlyMap<number, Club>;
-  players: PlayerProfile[];
+  players: PlayerAttributes[];
   schedule: ScheduledFixture[];
   /** Newest first. */
   results: GameweekResults[];
@@ -64,7 +64,7 @@ function getDepthIndex({ draftRank }: Player, rivals: Player[]): number | null {
   ).length;
 }
 
-function selectProfiles(players: Player[]): PlayerProfile[] {
+function selectProfiles(players: Player[]): PlayerAttributes[] {
   const groups = groupBy(players, player => `${player.clubId}:${player.position}`);
   return Object.values(groups).flatMap(rivals =>
     rivals.map(player => ({

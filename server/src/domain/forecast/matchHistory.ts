@@ -35,7 +35,7 @@ const MISSED_MATCH: MatchRecord = {
   clubGoals: { scored: 0, conceded: 0 },
 };
 
-export function getStatValue(performance: FixturePerformance, stat: StatName): number {
+export function getPerformanceStat(performance: FixturePerformance, stat: StatName): number {
   return performance.statLines.find(line => line.stat === stat)?.value ?? 0;
 }
 
@@ -60,13 +60,13 @@ function buildMatchRecord(
     minutes: performance.minutes,
     isStart: isStart(stats, performance),
     points: performance.points,
-    goals: getStatValue(performance, 'goals'),
-    assists: getStatValue(performance, 'assists'),
+    goals: getPerformanceStat(performance, 'goals'),
+    assists: getPerformanceStat(performance, 'assists'),
     expectedGoals: stats.expectedGoals * gameweekShare,
     expectedAssists: stats.expectedAssists * gameweekShare,
     saves: performance.saveCount,
     defensiveActions: performance.defensiveActionCount,
-    yellowCards: getStatValue(performance, 'yellowCards'),
+    yellowCards: getPerformanceStat(performance, 'yellowCards'),
     clubGoals: predictGoals(goalsModel, fixture, stats.clubId),
   };
 }

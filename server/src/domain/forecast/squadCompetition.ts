@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit';
 import { type Position, POSITIONS } from '../season.js';
-import type { PlayerProfile } from './forecastInput.js';
+import type { PlayerAttributes } from './forecastInput.js';
 import type { MatchRecord } from './matchHistory.js';
 import { MINUTES_PARAMETERS } from './parameters.js';
 import type { SquadRole } from './squadRole.js';
 import { countWithDecay, scaleOdds, shrinkRate, sumWithDecay } from './statistics.js';
 
 interface Candidate {
-  player: PlayerProfile;
+  player: PlayerAttributes;
   history: readonly MatchRecord[];
   role: SquadRole;
   availability: number;

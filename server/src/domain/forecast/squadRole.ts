@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { ScoringRules } from '../season.js';
-import type { PlayerProfile } from './forecastInput.js';
+import type { PlayerAttributes } from './forecastInput.js';
 import {
   countMissedMatches,
   isAppearance,
@@ -28,7 +28,7 @@ function getMinutesShare(match: MatchRecord): number {
   return match.minutes / MATCH_MINUTES;
 }
 
-function getMinutesPrior({ depthIndex, position }: PlayerProfile): Prior {
+function getMinutesPrior({ depthIndex, position }: PlayerAttributes): Prior {
   const { firstChoiceShare, decayPerDepthIndex, unrankedShare, priorWeight } = MINUTES_PARAMETERS;
   const mean =
     depthIndex === null
@@ -37,7 +37,7 @@ function getMinutesPrior({ depthIndex, position }: PlayerProfile): Prior {
   return { mean, weight: priorWeight };
 }
 
-function extractFeatures(player: PlayerProfile, history: readonly MatchRecord[]): Features {
+function extractFeatures(player: PlayerAttributes, history: readonly MatchRecord[]): Features {
   const { recentDecay, seasonDecay, pointsPrior } = MINUTES_PARAMETERS;
   const prior = getMinutesPrior(player);
   const [lastMatch] = history;
@@ -69,7 +69,7 @@ function predictProbability(coefficients: Features, features: Features): number 
 }
 
 export function estimateSquadRole(
-  player: PlayerProfile,
+  player: PlayerAttributes,
   history: readonly MatchRecord[],
   { longPlayMinutes }: ScoringRules,
 ): SquadRole {
@@ -98,7 +98,7 @@ export function estimateSquadRole(
 
 /** The role over the season, leaving out the matches that a flagged player may have had to miss. */
 export function estimateRoleWhenFit(
-  player: PlayerProfile,
+  player: PlayerAttributes,
   history: readonly MatchRecord[],
   rules: ScoringRules,
 ): SquadRole {

@@ -71,7 +71,7 @@ function reuseIfEqual<Part>(previous: Part | undefined, next: Part): Part {
   return previous !== undefined && isEqual(previous, next) ? previous : next;
 }
 
-function buildSnapshot(changes: SeasonChanges, previous?: SeasonSnapshot): SeasonSnapshot {
+function buildNextSnapshot(changes: SeasonChanges, previous?: SeasonSnapshot): SeasonSnapshot {
   const { season, version, status, catalog, schedule } = changes;
   const allStats = [...(previous?.gameweekStats.values() ?? []), ...changes.changedGameweekStats];
   const gameweekStats = new Map(
@@ -100,7 +100,7 @@ export function applySeasonChanges(changes: SeasonChanges, known?: StoredSeason)
   const { updatedAt, pollState, catalog, schedule } = changes;
   const previous = known?.snapshot.season === changes.season ? known.snapshot : undefined;
   const snapshot =
-    previous?.version === changes.version ? previous : buildSnapshot(changes, previous);
+    previous?.version === changes.version ? previous : buildNextSnapshot(changes, previous);
   return { snapshot, updatedAt, pollState, catalog, schedule };
 }
 

@@ -22,7 +22,7 @@ export interface TeamQuery {
   name?: NameQuery;
 }
 
-function matchId(text: string, pattern: RegExp): number | undefined {
+function extractId(text: string, pattern: RegExp): number | undefined {
   const digits = pattern.exec(text)?.[1];
   return digits === undefined ? undefined : Number(digits);
 }
@@ -41,12 +41,12 @@ export function parseTeamQuery(input: string): TeamQuery {
   if (CLASSIC_GAME_LINK_PATTERN.test(text)) {
     return {};
   }
-  const entryId = matchId(text, ENTRY_LINK_PATTERN);
-  const leagueId = matchId(text, LEAGUE_LINK_PATTERN);
+  const entryId = extractId(text, ENTRY_LINK_PATTERN);
+  const leagueId = extractId(text, LEAGUE_LINK_PATTERN);
   if (entryId ?? leagueId) {
     return { entryId, leagueId };
   }
-  const bareId = matchId(text, BARE_ID_PATTERN);
+  const bareId = extractId(text, BARE_ID_PATTERN);
   const name = parseName(text);
   if (!bareId && !name) {
     throw new ApplicationError(

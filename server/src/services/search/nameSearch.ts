@@ -41,7 +41,7 @@ async function listCandidates(database: Database, season: number, query: NameQue
 }
 
 /** A team can appear more than once. */
-export async function searchTeamsByName(
+export async function searchTeamIndex(
   database: Database,
   season: number,
   query: NameQuery,

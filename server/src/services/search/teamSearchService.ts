@@ -5,7 +5,7 @@ import { listTeams, type TeamListing } from '../../domain/search/teamListing.js'
 import { parseTeamQuery, type TeamQuery } from '../../domain/search/teamQuery.js';
 import { ignoreNotFound } from '../game/entryResolver.js';
 import type { LeagueReader, SeasonReader } from '../game/gameReader.js';
-import { MAX_RESULT_COUNT, searchTeamsByName } from './nameSearch.js';
+import { MAX_RESULT_COUNT, searchTeamIndex } from './nameSearch.js';
 
 export type TeamSearchService = ReturnType<typeof createTeamSearchService>;
 
@@ -30,7 +30,7 @@ export function createTeamSearchService(
     const results = await Promise.allSettled([
       entryId ? findByEntryId(entryId) : [],
       leagueId ? findByLeagueId(leagueId) : [],
-      name ? searchTeamsByName(database, season, name) : [],
+      name ? searchTeamIndex(database, season, name) : [],
     ]);
     const teams = results.flatMap(result => (result.status === 'fulfilled' ? result.value : []));
     const failure = results.find(result => result.status === 'rejected');

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { estimateAvailability, findReturnTime } from '../../../src/domain/forecast/availability.js';
-import type { PlayerProfile } from '../../../src/domain/forecast/forecastInput.js';
+import type { PlayerAttributes } from '../../../src/domain/forecast/forecastInput.js';
 import { buildPlayer } from '../../support/seasonBuilders.js';
 
 const KICKOFF_AT = '2026-12-12T15:00:00.000Z';
 
-function buildInjuredPlayer(overrides: Partial<PlayerProfile> = {}): PlayerProfile {
+function buildInjuredPlayer(overrides: Partial<PlayerAttributes> = {}): PlayerAttributes {
   const player = buildPlayer({
     id: 1,
     status: 'injured',

@@ -1,6 +1,6 @@
 import type { PushPayload, PushSender, PushToken, SendOutcome } from '../src/push/pushSender.js';
 
-export interface RecordedPush {
+interface RecordedPush {
   token: PushToken;
   payload: PushPayload;
   dedupeKey: string;

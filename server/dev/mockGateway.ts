@@ -18,7 +18,7 @@ const requestSchema = z.object({
 /** A number is the HTTP status to answer with. */
 type Outage = number | 'connectionReset' | 'hang';
 
-export type ReceivedNotification = z.output<typeof notificationSchema>;
+type ReceivedNotification = z.output<typeof notificationSchema>;
 export type MockGateway = Awaited<ReturnType<typeof startMockGateway>>;
 
 /** Starts a stand-in for a gorush gateway in synchronous mode, on a free port. */

@@ -20,8 +20,7 @@ export interface LiveUpdatedEvent {
   /** Time since the previous accepted live response. After an outage, the changes can be this old. */
   observationGapMs: number;
   incidents: ScoringIncident[];
-  /** Fixtures that went live, showed all 22 starters, or finished in this poll. */
-  startedFixtureIds: number[];
+  /** Fixtures that showed all 22 starters, or finished, in this poll. */
   lineupsConfirmedFixtureIds: number[];
   finishedFixtureIds: number[];
   /** Players whose points changed or who got their first minutes. Empty when only clocks advanced. */
@@ -64,7 +63,7 @@ export interface OwnershipChangedEvent {
 }
 
 /** The league's official subs and totals for the gameweek have been stored. */
-export interface LeagueSettledEvent {
+interface LeagueSettledEvent {
   type: 'leagueSettled';
   leagueId: number;
   gameweek: number;

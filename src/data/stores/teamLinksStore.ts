@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createListSchema, createPersistedStore } from './persistedStore';
 
 /** The game reissues its ids, so a team or a league is identified by id and season. */
-export const teamKeySchema = z.object({ entryId: z.int(), season: z.int() });
+const teamKeySchema = z.object({ entryId: z.int(), season: z.int() });
 export type TeamKey = z.infer<typeof teamKeySchema>;
 
 export const teamLinkSchema = teamKeySchema.extend({

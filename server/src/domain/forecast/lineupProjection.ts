@@ -25,7 +25,7 @@ interface SlotCandidate {
 }
 
 /** One of the eleven scoring slots: its starter or, if he does not play, a substitute. */
-export interface SlotProjection {
+interface SlotProjection {
   candidates: SlotCandidate[];
   mean: number;
   variance: number;

@@ -6,7 +6,7 @@ import { indexWaiverGains } from '../matchup/waiverGains.js';
 import type { GameStatus } from '../season.js';
 
 /** The part of a player's row that depends on the league. */
-export interface MarketStatus {
+interface MarketStatus {
   owner: LeagueEntry | null;
   isLocked: boolean;
   viaWaiver: boolean;

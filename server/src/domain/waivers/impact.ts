@@ -1,8 +1,10 @@
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 import type { Substitution, Transaction } from '../league.js';
+import { isAbsent } from '../scoring/autoSubs.js';
 import type { GameweekProgress } from '../scoring/gameweekProgress.js';
+import { sortByExecutionOrder } from './executionOrder.js';
 
-export interface ScoredMove extends Substitution {
+interface ScoredMove extends Substitution {
   inPoints: number;
   outPoints: number;
   /** The dropped player's fixtures are over and he had no minutes. */
@@ -14,14 +16,6 @@ export interface ManagerImpact {
   /** Points added minus points dropped; null if a dropped player did not play. */
   impact: number | null;
   moves: ScoredMove[];
-}
-
-/** Waivers are processed before free agency opens, whatever their submission time. */
-function sortByExecutionOrder(transactions: Transaction[]): Transaction[] {
-  return sortBy(transactions, [
-    transaction => transaction.processingIndex ?? Infinity,
-    'submittedAt',
-  ]);
 }
 
 /** A player added and dropped again before the deadline changed nothing, so his two moves merge. */
@@ -42,7 +36,7 @@ function scoreMove(move: Substitution, progress: GameweekProgress): ScoredMove {
   return {
     inPoints: progress.getPlayerProgress(move.inPlayerId).points,
     outPoints: outPlayer.points,
-    isOutPlayerAbsent: outPlayer.playStatus === 'done' && outPlayer.minutes === 0,
+    isOutPlayerAbsent: isAbsent(outPlayer),
     ...move,
   };
 }

@@ -6,7 +6,7 @@ import { pushTokenSchema } from './device.js';
 const windowIdSchema = z.string().regex(/^[\w:-]{1,64}$/);
 
 /** The keys of both schemas equal those of the Swift ScoreCardAttributes and its ContentState. */
-export const liveCardAttributesSchema = z
+const liveCardAttributesSchema = z
   .object({
     windowId: windowIdSchema,
     teamName: z.string(),
@@ -15,7 +15,7 @@ export const liveCardAttributesSchema = z
   })
   .meta({ id: 'LiveCardAttributes' });
 
-export const liveCardContentSchema = z
+const liveCardContentSchema = z
   .object({
     teamScore: z.int(),
     teamPlayersLeft: z.int(),

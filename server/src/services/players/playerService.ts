@@ -2,7 +2,6 @@ import { ApplicationError } from '../../domain/errors.js';
 import { suggestWaivers, type WaiverSuggestion } from '../../domain/forecast/waiverSuggestions.js';
 import type { LeagueSnapshot } from '../../domain/league.js';
 import { getLeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
-import { memoizeWeakly } from '../../domain/memoizeWeakly.js';
 import {
   buildLeagueMarket,
   EMPTY_MARKET,
@@ -15,6 +14,7 @@ import {
 } from '../../domain/players/playerCatalog.js';
 import { listUpcomingGameweeks } from '../../domain/players/upcomingFixtures.js';
 import type { Position, SeasonSnapshot } from '../../domain/season.js';
+import { memoizeWeakly } from '../../lib/memoizeWeakly.js';
 import { getForecast } from '../forecast/forecastCache.js';
 import type { LeagueReader, SeasonReader, SeasonState } from '../game/gameReader.js';
 
@@ -50,7 +50,7 @@ export interface PlayerResult extends MarketContext {
   listing: PlayerListing;
 }
 
-export interface ListedSuggestion extends WaiverSuggestion {
+interface ListedSuggestion extends WaiverSuggestion {
   inListing: PlayerListing;
   outListing: PlayerListing;
   fallbackListing: PlayerListing | null;

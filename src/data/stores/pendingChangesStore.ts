@@ -10,6 +10,7 @@ export const profileChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('addWatchItem'), item: watchItemSchema, season: z.int() }),
   z.object({ type: z.literal('removeWatchItem'), item: watchKeySchema }),
   z.object({ type: z.literal('updateSettings'), patch: alertSettingsPatchSchema }),
+  z.object({ type: z.literal('signOut') }),
 ]);
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 

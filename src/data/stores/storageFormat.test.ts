@@ -57,6 +57,7 @@ const STATES_V1 = {
       { type: 'removeWatchItem', item: { leagueId: 10, playerId: 501 } },
       { type: 'removeTeam', team: TEAM_V1 },
       { type: 'updateSettings', patch: { scoring: false } },
+      { type: 'signOut' },
     ],
   },
   notifications: {

@@ -1,4 +1,7 @@
+import { unionWith } from 'es-toolkit';
 import { readBody } from '../api/apiClient';
+import { isSameTeam } from '../stores/teamLinksStore';
+import { isSameWatchItem } from '../stores/watchlistStore';
 import type { DeviceRegistrar } from './deviceRegistrar';
 import type { ProfileSync } from './profileSync';
 import type { SyncContext } from './syncContext';
@@ -10,13 +13,6 @@ interface Dependencies extends SyncContext {
 
 /** Each action needs the server, and rejects with a RequestError without changing anything locally. */
 export function createAccountActions({ api, stores, device, profileSync }: Dependencies) {
-  function leaveAccount(path: '/auth/session' | '/account'): Promise<void> {
-    return profileSync.switchProfile(async () => {
-      await readBody(api.DELETE(path));
-      stores.session.setState({ account: null });
-    });
-  }
-
   return {
     requestCode: (email: string) =>
       device.runAuthenticated(() => readBody(api.POST('/auth/code', { body: { email } }))),
@@ -26,14 +22,22 @@ export function createAccountActions({ api, stores, device, profileSync }: Depen
         const { email, token, overflowTeamLinks, overflowWatchItems } = await readBody(
           api.POST('/auth/verify', { body }),
         );
-        stores.session.setState({
+        // An earlier sign-in's unresolved overflow is stored nowhere else.
+        stores.session.setState(state => ({
           account: { email, token },
-          overflowTeamLinks,
-          overflowWatchItems,
-        });
+          overflowTeamLinks: unionWith(state.overflowTeamLinks, overflowTeamLinks, isSameTeam),
+          overflowWatchItems: unionWith(
+            state.overflowWatchItems,
+            overflowWatchItems,
+            isSameWatchItem,
+          ),
+        }));
       }),
 
-    signOut: () => leaveAccount('/auth/session'),
-    deleteAccount: () => leaveAccount('/account'),
+    deleteAccount: () =>
+      profileSync.switchProfile(async () => {
+        await readBody(api.DELETE('/account'));
+        stores.session.setState({ account: null });
+      }),
   };
 }

@@ -90,5 +90,7 @@ export function createProfileActions(stores: Stores, profileSync: ProfileSync) {
     removeWatchItem: (item: WatchKey) => commitChanges({ type: 'removeWatchItem', item }),
     updateSettings: (patch: Partial<AlertSettings>) =>
       commitChanges({ type: 'updateSettings', patch }),
+    /** Earlier pending changes still reach the account; later ones stay on this device. */
+    signOut: () => commitChanges({ type: 'signOut' }),
   };
 }

@@ -36,6 +36,9 @@ export function applyChange(stores: Stores, change: ProfileChange): void {
     case 'updateSettings':
       stores.alertSettings.setState(change.patch);
       break;
+    case 'signOut':
+      stores.session.setState({ account: null });
+      break;
   }
 }
 
@@ -60,6 +63,9 @@ export function sendChange(api: ApiClient, change: ProfileChange): Promise<unkno
       return readBody(api.DELETE('/watchlist', { params: { query: change.item } }));
     case 'updateSettings':
       return readBody(api.PUT('/prefs', { body: change.patch }));
+    case 'signOut':
+      // The device secret identifies the session, so the discarded token is not needed.
+      return readBody(api.DELETE('/auth/session'));
   }
 }
 

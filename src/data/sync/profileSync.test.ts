@@ -82,6 +82,36 @@ describe('pending changes', () => {
   });
 });
 
+describe('an offline sign-out', () => {
+  const options = { accountEmail: 'sam@example.com', isOnline: false };
+
+  it('revokes the session after a restart', async () => {
+    const { api, dataLayer } = await startDataLayer(options);
+    dataLayer.profile.signOut();
+
+    await restartDataLayer(api);
+
+    expect(api.state.session).toBeNull();
+  });
+
+  it('is sent after earlier changes and before later ones', async () => {
+    const { api, dataLayer, setOnline } = await startDataLayer(options);
+    dataLayer.profile.updateSettings({ scoring: false });
+    dataLayer.profile.signOut();
+    dataLayer.profile.connectTeam(CLASSIC_TEAM);
+
+    await setOnline(true);
+
+    const routes = api.requests.map(({ route }) => route).filter(route => !route.startsWith('GET'));
+    expect(routes).toEqual([
+      'PUT /prefs',
+      'DELETE /auth/session',
+      'POST /team-links',
+      'PUT /device',
+    ]);
+  });
+});
+
 describe('pulling', () => {
   it('applies a removal made on another device', async () => {
     const { api, receiveMessage, getTeamNames } = await startDataLayer({

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@ui/shared/components/controls/Button';
@@ -10,43 +9,35 @@ import { Inline } from '@ui/shared/components/layout/Inline';
 import { ListRow } from '@ui/shared/components/layout/ListRow';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
 import { SPACING } from '@ui/shared/theme/tokens';
-import { AccountErrorNotice } from './AccountErrorNotice';
 
 export function SignedInCard({ email }: { email: string }) {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const showToast = useToast();
-  const signOut = useMutation({
-    mutationFn: useDataLayer().account.signOut,
-    onSuccess: () => showToast({ message: t('signedOut') }),
-  });
+  const { profile } = useDataLayer();
+
+  function signOut() {
+    profile.signOut();
+    showToast({ message: t('signedOut') });
+  }
 
   return (
-    <>
-      <ListCard>
-        <ListRow
-          title={email}
-          subtitle={t('signedInSubtitle')}
-          leading={<GlyphTile name="cloud-check-outline" />}
+    <ListCard>
+      <ListRow
+        title={email}
+        subtitle={t('signedInSubtitle')}
+        leading={<GlyphTile name="cloud-check-outline" />}
+      />
+      <Inline style={styles.actions}>
+        <Button variant="secondary" label={t('signOut')} onPress={signOut} style={styles.action} />
+        <Button
+          variant="danger"
+          label={t('deletion.action')}
+          onPress={() => navigation.navigate('AccountDeletion')}
+          style={styles.action}
         />
-        <Inline style={styles.actions}>
-          <Button
-            variant="secondary"
-            label={t('signOut')}
-            isBusy={signOut.isPending}
-            onPress={() => signOut.mutate()}
-            style={styles.action}
-          />
-          <Button
-            variant="danger"
-            label={t('deletion.action')}
-            onPress={() => navigation.navigate('AccountDeletion')}
-            style={styles.action}
-          />
-        </Inline>
-      </ListCard>
-      {signOut.error && <AccountErrorNotice error={signOut.error} />}
-    </>
+      </Inline>
+    </ListCard>
   );
 }
 

@@ -62,6 +62,9 @@ export function createSyncEngine(dependencies: Dependencies) {
 
   async function handleServerMessage(message: ServerMessage): Promise<void> {
     switch (message.type) {
+      case 'authenticated':
+        // An alert that was raised before this socket existed is only in the inbox.
+        return alerts.readInbox();
       case 'matchup':
         return storeMatchupUpdate(queryClient, queries, message.matchup);
       case 'alert':
@@ -109,7 +112,7 @@ export function createSyncEngine(dependencies: Dependencies) {
     }
     const closeSocket = maintainSocket(dependencies, {
       onMessage: message => void handleServerMessage(message).catch(reportError),
-      onReconnect: () => void synchronizeAll(),
+      onReconnect: () => void profileSync.synchronize(),
     });
 
     return () => {

@@ -49,6 +49,18 @@ it('reconnects after a close and displays the alerts that it missed', async () =
   expect(pushService.store.getState().messages).toHaveLength(1);
 });
 
+it('displays the missed alerts when the first connection follows an outage', async () => {
+  const { api, pushService } = await startDataLayer({
+    apiState: { alerts: [buildAlert()] },
+    fault: { type: 'unreachable' },
+  });
+  api.setFault(null);
+
+  await advanceTime(5 * SECOND_MS);
+
+  expect(pushService.store.getState().messages).toHaveLength(1);
+});
+
 describe('in the background', () => {
   it.each([
     { platform: 'ios', condition: 'a live card', liveCard: buildLiveCard(), expectedCount: 0 },

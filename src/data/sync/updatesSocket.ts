@@ -11,7 +11,7 @@ interface SocketOptions {
   apiUrl: string;
   deviceSecret: string;
   onMessage: (message: ServerMessage) => void;
-  /** Called after every authentication but the first; messages may have been missed. */
+  /** Called after every authentication but the first. */
   onReconnect: () => void;
 }
 
@@ -61,10 +61,13 @@ export function openUpdatesSocket({ apiUrl, deviceSecret, onMessage, onReconnect
 
   function handleMessage(message: ServerMessage): void {
     isAwaitingPong = false;
-    if (message.type !== 'authenticated') {
-      onMessage(message);
-      return;
+    if (message.type === 'authenticated') {
+      handleAuthentication();
     }
+    onMessage(message);
+  }
+
+  function handleAuthentication(): void {
     isAuthenticated = true;
     sendSubscription();
     if (wasEverAuthenticated) {

@@ -44,6 +44,8 @@ export const fakeNotifeeModule = {
   getNotificationSettings,
   getInitialNotification: () => Promise.resolve(notificationCenter.initialNotification),
   getTriggerNotifications: () => Promise.resolve(notificationCenter.triggers),
+  getTriggerNotificationIds: () =>
+    Promise.resolve(notificationCenter.triggers.map(({ notification }) => notification.id)),
   isBatteryOptimizationEnabled: () => Promise.resolve(notificationCenter.isBatteryOptimized),
   cancelTriggerNotificationsWithIds: removeTriggers,
 

@@ -30,6 +30,7 @@ export function createNotifeePushService(
   createPlatformPush: (context: PushContext) => PlatformPush,
 ): PushService {
   const handlers = new Set<PushEventHandler>();
+  let scheduledIds: string[] = [];
   const { prepareAlert, handleNotifeeEvent, ...platformMethods } = createPlatformPush({
     ...options,
     emitEvent,
@@ -61,6 +62,10 @@ export function createNotifeePushService(
     return (await platformMethods.permissionState()) === 'granted';
   }
 
+  async function hasTriggerFired(id: string): Promise<boolean> {
+    return scheduledIds.includes(id) && !(await notifee.getTriggerNotificationIds()).includes(id);
+  }
+
   notifee.onForegroundEvent(event => void handleEvent(event).catch(reportError));
   notifee.onBackgroundEvent(event => handleEvent(event).catch(reportError));
 
@@ -73,23 +78,23 @@ export function createNotifeePushService(
     },
 
     async displayMessage(message) {
-      if (!(await hasPermission())) {
+      if (!(await hasPermission()) || (await hasTriggerFired(message.dedupeKey))) {
         return;
       }
-      // The server's copy of a reminder replaces the locally scheduled one.
+      // The server's copy of a reminder replaces a locally scheduled one that is still pending.
       await notifee.cancelTriggerNotifications([message.dedupeKey]);
       await notifee.displayNotification(await buildNotification(message));
     },
 
     async scheduleMessages(messages) {
       await cancelMessagesExcept(messages.map(({ dedupeKey }) => dedupeKey));
-      if (!(await hasPermission())) {
-        return;
+      if (await hasPermission()) {
+        for (const message of messages) {
+          const delayMs = Date.parse(message.dueAt) - options.getCurrentTime();
+          await scheduleNotification(await buildNotification(message), delayMs);
+        }
       }
-      for (const message of messages) {
-        const delayMs = Date.parse(message.dueAt) - options.getCurrentTime();
-        await scheduleNotification(await buildNotification(message), delayMs);
-      }
+      scheduledIds = await notifee.getTriggerNotificationIds();
     },
   };
 }

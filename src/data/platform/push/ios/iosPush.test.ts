@@ -77,6 +77,17 @@ describe('iOS alerts', () => {
     expect(notificationCenter.displayed).toMatchObject([{ id: 'goal:7' }]);
   });
 
+  it("does not display the server's copy of a reminder whose trigger has fired", async () => {
+    const { pushService } = startPhonePush();
+    const reminder = { ...buildPushMessage(), dueAt: new Date(Date.now() + MINUTE_MS).toISOString() };
+    await pushService.scheduleMessages([reminder]);
+    notificationCenter.triggers = [];
+
+    await pushService.displayMessage(reminder);
+
+    expect(notificationCenter.displayed).toEqual([]);
+  });
+
   it('leaves the text unescaped', async () => {
     const { pushService } = startPhonePush();
 

@@ -8,9 +8,12 @@ it.each(['', 'sam', 'sam@example', 'sam o@example.com'])('rejects the email addr
   expect(parseEmail(text)).toBeNull();
 });
 
-it.each(['012345', ' 012 345 ', '012-345', 'Your code is 012345. It works for 10 minutes.'])(
-  'extracts the code from %j',
-  text => {
-    expect(extractCodeDigits(text)).toBe('012345');
-  },
-);
+it.each([
+  '012345',
+  ' 012 345 ',
+  '012-345',
+  '０１２３４５',
+  'Your code is 012345. It works for 10 minutes.',
+])('extracts the code from %j', text => {
+  expect(extractCodeDigits(text)).toBe('012345');
+});

@@ -8,7 +8,7 @@ export function parseEmail(text: string): string | null {
   return emailSchema.safeParse(text).data ?? null;
 }
 
-/** Accepts a code that was pasted with spaces, a hyphen or surrounding words. */
+/** Accepts full-width digits, and a code pasted with spaces, a hyphen or surrounding words. */
 export function extractCodeDigits(text: string): string {
-  return text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+  return text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }

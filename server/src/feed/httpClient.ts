@@ -3,7 +3,7 @@ import type { Clock } from '../domain/clock.js';
 import { ApplicationError } from '../domain/errors.js';
 import type { Cadence } from '../domain/ingestion/cadence.js';
 import type { RequestPriority } from '../domain/ingestion/requestAllowance.js';
-import { createSingleFlight } from '../domain/singleFlight.js';
+import { createSingleFlight } from '../lib/singleFlight.js';
 import { createBackoff } from './backoff.js';
 import type { RequestQueue } from './requestQueue.js';
 

@@ -1,5 +1,6 @@
 import { Gauge } from 'prom-client';
-import { computeCadence, getElapsedMs } from '../domain/ingestion/cadence.js';
+import { getElapsedMs } from '../domain/durations.js';
+import { computeCadence } from '../domain/ingestion/cadence.js';
 import { createTeamRoutes } from '../http/routes/teamRoutes.js';
 import { createGameJobs } from '../jobs/gameJobs.js';
 import { createFanOutReader } from '../services/game/fanOutReader.js';

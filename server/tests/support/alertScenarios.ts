@@ -74,7 +74,6 @@ export function buildLiveUpdate(scenario: PollScenario): LiveUpdate {
       gameweek: 1,
       observationGapMs: 10_000,
       incidents: [],
-      startedFixtureIds: [],
       lineupsConfirmedFixtureIds: [],
       finishedFixtureIds: [],
       changedPlayerIds: [],

@@ -1,4 +1,5 @@
 import { range, sumBy } from 'es-toolkit';
+import { DAY_MS } from '../../src/domain/durations.js';
 import type {
   Club,
   Fixture,
@@ -11,7 +12,6 @@ import type {
   SeasonSnapshot,
 } from '../../src/domain/season.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const FIRST_DEADLINE_MS = Date.parse('2026-08-22T10:00:00Z');
 
 export const STANDARD_RULES: ScoringRules = {

@@ -1,5 +1,5 @@
 import { range, sum } from 'es-toolkit';
-import { takeMatching } from '../../../src/domain/takeMatching.js';
+import { takeMatching } from '../../../src/lib/takeMatching.js';
 import type { Player } from '../football/players.js';
 import type { Random } from '../random.js';
 import type { LeagueState, Team } from './leagueState.js';

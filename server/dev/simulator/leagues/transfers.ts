@@ -1,6 +1,6 @@
 import type { Position } from '../../../src/domain/season.js';
 import { MINUTE_MS } from '../../../src/domain/durations.js';
-import { takeMatching } from '../../../src/domain/takeMatching.js';
+import { takeMatching } from '../../../src/lib/takeMatching.js';
 import { getItem, sortByScoreDescending } from '../collections.js';
 import type { Gameweek } from '../football/calendar.js';
 import type { Player } from '../football/players.js';

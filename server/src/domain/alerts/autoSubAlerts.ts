@@ -3,6 +3,7 @@ import { getMatchupLink } from '../deepLinks.js';
 import { listMatchupLineups } from '../matchup/leagueScores.js';
 import type { Replacement } from '../scoring/formation.js';
 import type { ScoredLineup, ScoredPick } from '../scoring/scoredLineup.js';
+import { listCountedSubs } from '../scoring/scoreLineup.js';
 import type { MatchupChange } from './matchupChange.js';
 import { describeScoreBriefly } from './scoreWording.js';
 import { identifyCorrection, type AlertIdentity, type TeamAlert } from './teamAlert.js';
@@ -13,17 +14,6 @@ type CountedSub = Replacement<ScoredPick>;
 interface SubChange extends CountedSub {
   /** The substitute who replaced `outPick` until now. */
   displacedPick?: ScoredPick;
-}
-
-function listCountedSubs({ picks, autoSubs }: ScoredLineup): CountedSub[] {
-  const findPick = (playerId: number) => picks.find(pick => pick.player.id === playerId);
-  return autoSubs
-    .filter(sub => !sub.provisional)
-    .flatMap(sub => {
-      const outPick = findPick(sub.outPlayerId);
-      const inPick = findPick(sub.inPlayerId);
-      return outPick && inPick ? { outPick, inPick } : [];
-    });
 }
 
 /**

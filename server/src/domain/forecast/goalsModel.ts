@@ -1,4 +1,5 @@
 import { groupBy, mean, meanBy, sumBy } from 'es-toolkit';
+import { getOpponentClubId } from '../fixtureClubs.js';
 import type { ForecastInput, GameweekResults, ScheduledFixture } from './forecastInput.js';
 import { GOALS_PARAMETERS } from './parameters.js';
 import { shrinkRate } from './statistics.js';
@@ -33,10 +34,6 @@ interface AttackObservation {
   weight: number;
 }
 
-export function getOpponentId(fixture: Pairing, clubId: number): number {
-  return fixture.homeClubId === clubId ? fixture.awayClubId : fixture.homeClubId;
-}
-
 function getStrength(model: GoalsModel, clubId: number): ClubStrength {
   return model.strengthByClubId.get(clubId) ?? AVERAGE_STRENGTH;
 }
@@ -45,14 +42,14 @@ function predictGoalsScored(model: GoalsModel, fixture: Pairing, clubId: number)
   const { homeFactor } = GOALS_PARAMETERS;
   const venueFactor = fixture.homeClubId === clubId ? homeFactor : 1 / homeFactor;
   const { attack } = getStrength(model, clubId);
-  const { defence } = getStrength(model, getOpponentId(fixture, clubId));
+  const { defence } = getStrength(model, getOpponentClubId(fixture, clubId));
   return model.goalsPerMatch * venueFactor * attack * defence;
 }
 
 export function predictGoals(model: GoalsModel, fixture: Pairing, clubId: number): ExpectedGoals {
   return {
     scored: predictGoalsScored(model, fixture, clubId),
-    conceded: predictGoalsScored(model, fixture, getOpponentId(fixture, clubId)),
+    conceded: predictGoalsScored(model, fixture, getOpponentClubId(fixture, clubId)),
   };
 }
 
@@ -146,7 +143,7 @@ function refineModel(
   for (const id of clubIds) {
     const scored = observations.filter(({ clubId }) => clubId === id);
     const conceded = observations.filter(
-      ({ fixture, clubId }) => getOpponentId(fixture, clubId) === id,
+      ({ fixture, clubId }) => getOpponentClubId(fixture, clubId) === id,
     );
     model.strengthByClubId.set(id, {
       attack: estimateFactor(scored, attackPriorWeight, source => getStrength(source, id).attack),

@@ -1,8 +1,8 @@
 import { groupBy, range, sumBy } from 'es-toolkit';
+import { memoizeWeakly } from '../../lib/memoizeWeakly.js';
+import { takeMatching } from '../../lib/takeMatching.js';
 import type { Ownership } from '../league.js';
-import { memoizeWeakly } from '../memoizeWeakly.js';
 import type { Position, SeasonSnapshot } from '../season.js';
-import { takeMatching } from '../takeMatching.js';
 import { predictEventRates } from './eventRates.js';
 import type { FixtureForecast, Forecast, PlayerForecast } from './forecast.js';
 import { predictTypicalGoals } from './goalsModel.js';

@@ -1,12 +1,13 @@
 import { compact, minBy, sumBy, takeWhile } from 'es-toolkit';
+import { getOpponentClubId } from '../fixtureClubs.js';
 import {
   type FixtureForecast,
   type Forecast,
   getCleanSheetProbability,
   type PlayerForecast,
 } from './forecast.js';
-import { getOpponentId } from './goalsModel.js';
 import type { MatchRecord } from './matchHistory.js';
+import type { PlayerOutlook } from './outlook.js';
 
 const RECENT_MATCH_COUNT = 5;
 const MIN_ATTACKING_RETURNS = 2;
@@ -16,7 +17,14 @@ const MIN_SAVES_PER_MATCH = 3.5;
 const MIN_EXPECTED_GOALS_PER_MATCH = 0.3;
 const MIN_START_STREAK = 3;
 
-type StrengthDescriber = (playerForecast: PlayerForecast, forecast: Forecast) => string | null;
+interface Strength {
+  /** Fits one line of a list row: "Plays twice in GW 24". */
+  headline: string;
+  /** Follows the player's name in a sentence: "plays twice in gameweek 24". */
+  predicate: string;
+}
+
+type StrengthDescriber = (playerForecast: PlayerForecast, forecast: Forecast) => Strength | null;
 
 const listFormat = new Intl.ListFormat('en-GB');
 
@@ -33,14 +41,19 @@ export function formatPeriod(matches: readonly MatchRecord[]): string {
 }
 
 function getOpponentName(forecast: Forecast, clubId: number, { fixture }: FixtureForecast): string {
-  return forecast.clubs.get(getOpponentId(fixture, clubId))?.name ?? '';
+  return forecast.clubs.get(getOpponentClubId(fixture, clubId))?.name ?? '';
 }
 
 const describeDoubleGameweek: StrengthDescriber = ({ fixtures }, { outlookGameweeks }) => {
   const gameweek = outlookGameweeks.find(
     id => fixtures.filter(({ fixture }) => fixture.gameweek === id).length > 1,
   );
-  return gameweek === undefined ? null : `plays twice in gameweek ${gameweek}`;
+  return gameweek === undefined
+    ? null
+    : {
+        headline: `Plays twice in GW ${gameweek}`,
+        predicate: `plays twice in gameweek ${gameweek}`,
+      };
 };
 
 const describeAttackingReturns: StrengthDescriber = playerForecast => {
@@ -54,7 +67,10 @@ const describeAttackingReturns: StrengthDescriber = playerForecast => {
     goals > 0 && formatCount(goals, 'goal'),
     assists > 0 && formatCount(assists, 'assist'),
   ]);
-  return `has ${listFormat.format(returns)} in ${formatPeriod(matches)}`;
+  return {
+    headline: `${returns.join(', ')} in last ${matches.length}`,
+    predicate: `has ${listFormat.format(returns)} in ${formatPeriod(matches)}`,
+  };
 };
 
 const describeCleanSheetChance: StrengthDescriber = ({ player, fixtures }, forecast) => {
@@ -63,9 +79,13 @@ const describeCleanSheetChance: StrengthDescriber = ({ player, fixtures }, forec
     return null;
   }
   const probability = getCleanSheetProbability(forecast, player.clubId, easiest.fixture);
-  const opponentName = getOpponentName(forecast, player.clubId, easiest);
+  const opponent = getOpponent(forecast, player.clubId, easiest);
+  const percent = Math.round(probability * 100);
   return probability >= MIN_CLEAN_SHEET_PROBABILITY
-    ? `has ${Math.round(probability * 100)}% clean-sheet odds against ${opponentName}`
+    ? {
+        headline: `${percent}% clean sheet v ${opponent.shortName}`,
+        predicate: `has ${percent}% clean-sheet odds against ${opponent.name}`,
+      }
     : null;
 };
 
@@ -74,7 +94,10 @@ const describeDefensiveWork: StrengthDescriber = (playerForecast, { rules }) => 
   const matches = listRecentMatches(playerForecast);
   const awardCount = matches.filter(match => match.defensiveActions >= threshold).length;
   return threshold > 0 && awardCount >= MIN_DEFENSIVE_AWARDS
-    ? `earned defensive points in ${awardCount} of ${formatPeriod(matches)}`
+    ? {
+        headline: `Defensive points in ${awardCount} of ${matches.length}`,
+        predicate: `earned defensive points in ${awardCount} of ${formatPeriod(matches)}`,
+      }
     : null;
 };
 
@@ -82,7 +105,10 @@ const describeSaves: StrengthDescriber = playerForecast => {
   const matches = listRecentMatches(playerForecast);
   const saves = sumBy(matches, match => match.saves);
   return saves > MIN_SAVES_PER_MATCH * matches.length
-    ? `made ${saves} saves in ${formatPeriod(matches)}`
+    ? {
+        headline: `${saves} saves in last ${matches.length}`,
+        predicate: `made ${saves} saves in ${formatPeriod(matches)}`,
+      }
     : null;
 };
 
@@ -90,13 +116,21 @@ const describeChances: StrengthDescriber = playerForecast => {
   const matches = listRecentMatches(playerForecast);
   const expectedGoals = sumBy(matches, match => match.expectedGoals);
   return expectedGoals > MIN_EXPECTED_GOALS_PER_MATCH * matches.length
-    ? `had chances worth ${expectedGoals.toFixed(1)} goals in ${formatPeriod(matches)}`
+    ? {
+        headline: `${expectedGoals.toFixed(1)} xG in last ${matches.length}`,
+        predicate: `had chances worth ${expectedGoals.toFixed(1)} goals in ${formatPeriod(matches)}`,
+      }
     : null;
 };
 
 const describeStartStreak: StrengthDescriber = ({ history }) => {
   const starts = takeWhile(history, match => match.isStart);
-  return starts.length >= MIN_START_STREAK ? `has started ${formatPeriod(starts)}` : null;
+  return starts.length >= MIN_START_STREAK
+    ? {
+        headline: `${starts.length} starts in a row`,
+        predicate: `has started ${formatPeriod(starts)}`,
+      }
+    : null;
 };
 
 const DESCRIBERS_BY_PRIORITY = [
@@ -109,14 +143,18 @@ const DESCRIBERS_BY_PRIORITY = [
   describeStartStreak,
 ];
 
-/** The best argument for signing the player, without a subject: "plays twice in gameweek 24". */
-export function describeStrength(playerForecast: PlayerForecast, forecast: Forecast): string {
+/** The best argument for signing the player. */
+export function describeStrength(outlook: PlayerOutlook, forecast: Forecast): Strength {
   for (const describe of DESCRIBERS_BY_PRIORITY) {
-    const description = describe(playerForecast, forecast);
-    if (description !== null) {
-      return description;
+    const strength = describe(outlook, forecast);
+    if (strength !== null) {
+      return strength;
     }
   }
-  const { player, fixtures } = playerForecast;
-  return `faces ${listFormat.format(fixtures.map(fixture => getOpponentName(forecast, player.clubId, fixture)))} next`;
+  const { player, fixtures, projectedPoints } = outlook;
+  const opponentNames = fixtures.map(fixture => getOpponent(forecast, player.clubId, fixture).name);
+  return {
+    headline: `${projectedPoints.toFixed(1)} points projected`,
+    predicate: `faces ${listFormat.format(opponentNames)} next`,
+  };
 }

@@ -1,10 +1,10 @@
-import type { IsoInstant } from '../season.js';
+import { MINUTE_MS } from '../durations.js';
 
 /**
  * How long a response that is older than the stored state is discarded. The feed's CDN caches for
  * 5 minutes, so a regression that outlasts this is real, such as an abandoned match.
  */
-export const OLDER_RESPONSE_TIMEOUT_MS = 15 * 60_000;
+export const OLDER_RESPONSE_TIMEOUT_MS = 15 * MINUTE_MS;
 
 export type Cadence = ReturnType<typeof computeCadence>;
 
@@ -24,8 +24,4 @@ export function computeCadence(livePollMs: number) {
     maxBackoffMs: 3 * livePollMs,
     maxRetryAfterMs: 30 * livePollMs,
   };
-}
-
-export function getElapsedMs(since: IsoInstant, now: Date): number {
-  return now.getTime() - Date.parse(since);
 }

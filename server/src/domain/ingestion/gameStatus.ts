@@ -15,7 +15,7 @@ interface ResolvedStatus {
 }
 
 /** The flag stays set for some minutes after the gameweek advances, and is stale until it clears. */
-function checkWaiverFlagStale(report: GameReport, previous?: ResolvedStatus): boolean {
+function hasStaleWaiverFlag(report: GameReport, previous?: ResolvedStatus): boolean {
   if (!report.isWaiverFlagSet || report.isProcessingWaivers || report.isCurrentGameweekFinished) {
     return false;
   }
@@ -38,7 +38,7 @@ function getWaiverPhase(report: GameReport, isFlagStale: boolean): GameStatus['w
 
 export function resolveGameStatus(report: GameReport, previous?: ResolvedStatus): ResolvedStatus {
   const { currentGameweek, isCurrentGameweekFinished, nextGameweek } = report;
-  const isWaiverFlagStale = checkWaiverFlagStale(report, previous);
+  const isWaiverFlagStale = hasStaleWaiverFlag(report, previous);
   const waiverPhase = getWaiverPhase(report, isWaiverFlagStale);
   return {
     status: { currentGameweek, isCurrentGameweekFinished, nextGameweek, waiverPhase },

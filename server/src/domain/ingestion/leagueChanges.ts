@@ -1,8 +1,9 @@
 import { union } from 'es-toolkit';
+import { getElapsedMs } from '../durations.js';
 import type { FeedEvent, OwnershipChangedEvent } from '../feedEvents.js';
 import type { League, LeagueWithTransactions, Ownership, Trade, Transaction } from '../league.js';
 import type { SeasonSnapshot } from '../season.js';
-import { getElapsedMs, OLDER_RESPONSE_TIMEOUT_MS } from './cadence.js';
+import { OLDER_RESPONSE_TIMEOUT_MS } from './cadence.js';
 import { getGamePhase, getPreviousGameweek, type StoredLeague } from './leagueFreshness.js';
 
 const EMPTY_OWNERSHIP: Ownership = { ownerByPlayerId: new Map(), lockedPlayerIds: new Set() };

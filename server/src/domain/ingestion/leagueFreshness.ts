@@ -1,6 +1,7 @@
+import { getElapsedMs } from '../durations.js';
 import type { LeagueSnapshot } from '../league.js';
 import type { IsoInstant, SeasonSnapshot } from '../season.js';
-import { getElapsedMs, type Cadence } from './cadence.js';
+import type { Cadence } from './cadence.js';
 
 /** The points in the week at which every league changes: deadline, settlement and waivers. */
 type GamePhase = Pick<

@@ -1,4 +1,5 @@
 import { difference, isEqual, sumBy } from 'es-toolkit';
+import { involvesClub } from '../fixtureClubs.js';
 import type { Fixture, GameStatus, GameweekStats, PlayerGameweek } from '../season.js';
 
 /** Player minutes are sometimes revised down by one. */
@@ -29,9 +30,7 @@ export function toGameweekStats(live: LiveData, status: GameStatus): GameweekSta
 function hasConfirmedLineups(fixture: Fixture, live: LiveData): boolean {
   const fixturesSoFar = live.fixtures.slice(0, live.fixtures.indexOf(fixture) + 1);
   return [fixture.homeClubId, fixture.awayClubId].every(clubId => {
-    const clubFixtures = fixturesSoFar.filter(
-      ({ homeClubId, awayClubId }) => homeClubId === clubId || awayClubId === clubId,
-    );
+    const clubFixtures = fixturesSoFar.filter(other => involvesClub(other, clubId));
     const clubStats = [...live.playerStats.values()].filter(stats => stats.clubId === clubId);
     return sumBy(clubStats, stats => stats.startCount) >= STARTS_PER_CLUB * clubFixtures.length;
   });
@@ -49,7 +48,6 @@ function listFixtureIdsEntering(
 
 export function detectFixtureChanges(previous: LiveData, live: LiveData) {
   return {
-    startedFixtureIds: listFixtureIdsEntering(previous, live, ({ state }) => state !== 'scheduled'),
     lineupsConfirmedFixtureIds: listFixtureIdsEntering(previous, live, hasConfirmedLineups),
     finishedFixtureIds: listFixtureIdsEntering(previous, live, ({ state }) => state === 'finished'),
   };

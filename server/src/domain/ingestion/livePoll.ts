@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
+import { getElapsedMs } from '../durations.js';
 import type { LiveUpdatedEvent } from '../feedEvents.js';
 import type { GameweekStats, PlayerGameweek } from '../season.js';
-import { getElapsedMs } from './cadence.js';
 import { carryOverLedger, detectIncidents, type IncidentLedger } from './incidents.js';
 import { affectsScores, detectFixtureChanges, listChangedPlayerStats } from './liveData.js';
 import type { PollState, SeasonUpdate } from './storedSeason.js';

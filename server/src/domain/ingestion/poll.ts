@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
+import { getElapsedMs } from '../durations.js';
 import type { GameStatus, GameweekStats } from '../season.js';
-import { getElapsedMs, OLDER_RESPONSE_TIMEOUT_MS } from './cadence.js';
+import { OLDER_RESPONSE_TIMEOUT_MS } from './cadence.js';
 import {
   detectWaiversProcessed,
   isOlderStatus,

@@ -1,9 +1,9 @@
+import { DAY_MS, getElapsedMs } from '../durations.js';
 import type { IsoInstant } from '../season.js';
-import { getElapsedMs } from './cadence.js';
 import type { PollResponses } from './poll.js';
 import type { StoredSeason } from './storedSeason.js';
 
-const MAX_UNOBSERVED_MS = 14 * 24 * 60 * 60_000;
+const MAX_UNOBSERVED_MS = 14 * DAY_MS;
 
 /** True if the feed can have reissued its ids since the last successful poll at `updatedAt`. */
 export function isLongOutage(updatedAt: IsoInstant, now: Date): boolean {

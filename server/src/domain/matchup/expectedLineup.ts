@@ -1,6 +1,7 @@
 import { difference, sortBy } from 'es-toolkit';
 import type { LeagueWithTransactions, Lineup, Substitution, Trade } from '../league.js';
 import { POSITIONS, type Player, type Position, type SeasonSnapshot } from '../season.js';
+import { sortByExecutionOrder } from '../waivers/executionOrder.js';
 
 const DEFAULT_STARTER_COUNTS: Record<Position, number> = { GK: 1, DEF: 4, MID: 4, FWD: 2 };
 
@@ -39,10 +40,7 @@ function listMovesAfter(lineup: Lineup, { transactions, trades }: SquadChanges):
   const signings = (transactions ?? []).filter(
     transaction => transaction.outcome === 'accepted' && isLaterMove(transaction),
   );
-  return [
-    ...trades.flatMap(listTradeMoves).filter(isLaterMove),
-    ...sortBy(signings, [signing => signing.processingIndex ?? Infinity, 'submittedAt']),
-  ];
+  return [...trades.flatMap(listTradeMoves).filter(isLaterMove), ...sortByExecutionOrder(signings)];
 }
 
 function applyMove(playerIds: number[], { outPlayerId, inPlayerId }: Substitution): number[] {

@@ -32,7 +32,7 @@ export interface LeagueScores {
   matchupByEntryId: ReadonlyMap<number, TeamMatchup>;
 }
 
-export interface LeagueGameweek {
+export interface ScoringInput {
   /** The matches of this gameweek only; empty in a classic league. */
   matches: readonly LeagueMatch[];
   /** One for every real team. */
@@ -97,7 +97,7 @@ function listDecidingLineups(
 }
 
 export function scoreLeague(
-  { matches, lineups }: LeagueGameweek,
+  { matches, lineups }: ScoringInput,
   progress: GameweekProgress,
 ): LeagueScores {
   const isSettled =
@@ -138,10 +138,7 @@ export function scoreLeague(
 }
 
 /** The part of a league's gameweek that the scores in `entryId`'s matchup depend on. */
-export function narrowToMatchup(
-  { matches, lineups }: LeagueGameweek,
-  entryId: number,
-): LeagueGameweek {
+export function narrowToMatchup({ matches, lineups }: ScoringInput, entryId: number): ScoringInput {
   const match = findMatch(matches, entryId);
   const entryIds = match ? [match.entryA, match.entryB] : [entryId];
   return {

@@ -1,6 +1,7 @@
 import { orderBy, sumBy } from 'es-toolkit';
-import type { ScoredLineup, ScoredPick } from '../scoring/scoredLineup.js';
+import type { ScoredPick } from '../scoring/scoredLineup.js';
 import type { Replacement } from '../scoring/formation.js';
+import { listCountedSubs } from '../scoring/scoreLineup.js';
 import type { Standing } from '../standings/standing.js';
 import type { TeamMatchup } from './leagueScores.js';
 
@@ -19,14 +20,6 @@ function getRankingPoints({ leaguePoints, totalPoints }: Standing): number {
   return leaguePoints ?? totalPoints;
 }
 
-function listReplacements({ picks, autoSubs }: ScoredLineup): Replacement<ScoredPick>[] {
-  return autoSubs.flatMap(({ outPlayerId, inPlayerId }) => {
-    const outPick = picks.find(pick => pick.player.id === outPlayerId);
-    const inPick = picks.find(pick => pick.player.id === inPlayerId);
-    return outPick && inPick ? [{ outPick, inPick }] : [];
-  });
-}
-
 /** Null before full time. */
 export function reviewMatchup(
   { team, state }: TeamMatchup,
@@ -43,7 +36,7 @@ export function reviewMatchup(
     topScorer,
     benchPoints: sumBy(benchPicks, pick => pick.points),
     benchPicks,
-    autoSubs: listReplacements(team),
+    autoSubs: listCountedSubs(team),
     standing,
     pointsBehindLeader: Math.max(...standings.map(getRankingPoints)) - getRankingPoints(standing),
   };

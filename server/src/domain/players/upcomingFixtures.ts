@@ -1,3 +1,4 @@
+import { involvesClub } from '../fixtureClubs.js';
 import type { Fixture, SeasonSnapshot } from '../season.js';
 
 export interface UpcomingGameweek {
@@ -23,9 +24,7 @@ export function listUpcomingGameweeks(
     if (gameweekFixtures.length === 0) {
       break;
     }
-    const clubFixtures = gameweekFixtures.filter(
-      fixture => fixture.homeClubId === clubId || fixture.awayClubId === clubId,
-    );
+    const clubFixtures = gameweekFixtures.filter(fixture => involvesClub(fixture, clubId));
     upcoming.push({ gameweek, fixtures: clubFixtures });
     fixtureCount += clubFixtures.length;
   }

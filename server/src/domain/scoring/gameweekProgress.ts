@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
 import { ApplicationError } from '../errors.js';
+import { involvesClub } from '../fixtureClubs.js';
 import type {
   Fixture,
   FixturePerformance,
@@ -45,8 +46,7 @@ function createEmptyStats(player: Player): PlayerGameweek {
 
 /** After a transfer, `stats` can name a fixture of another club than `stats.clubId`. */
 function listPlayerFixtures(fixtures: readonly Fixture[], stats: PlayerGameweek): Fixture[] {
-  const isClubFixture = ({ homeClubId, awayClubId }: Fixture) =>
-    homeClubId === stats.clubId || awayClubId === stats.clubId;
+  const isClubFixture = (fixture: Fixture) => involvesClub(fixture, stats.clubId);
   const namedFixtures = fixtures.filter(fixture => findPerformance(stats, fixture.id));
   return namedFixtures.every(isClubFixture) ? fixtures.filter(isClubFixture) : namedFixtures;
 }

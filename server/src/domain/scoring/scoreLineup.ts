@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { STARTER_COUNT, type Lineup, type Substitution } from '../league.js';
 import { isAbsent, resolveAutoSubs } from './autoSubs.js';
+import type { Replacement } from './formation.js';
 import type { GameweekProgress } from './gameweekProgress.js';
 import type { AutoSub, PlayerProgress, ScoredLineup, ScoredPick } from './scoredLineup.js';
 
@@ -33,6 +34,17 @@ export function scoreLineup(lineup: Lineup, progress: GameweekProgress): ScoredL
     picks,
     autoSubs,
   };
+}
+
+export function listCountedSubs({ picks, autoSubs }: ScoredLineup): Replacement<ScoredPick>[] {
+  const findPick = (playerId: number) => picks.find(pick => pick.player.id === playerId);
+  return autoSubs
+    .filter(sub => !sub.provisional)
+    .flatMap(sub => {
+      const outPick = findPick(sub.outPlayerId);
+      const inPick = findPick(sub.inPlayerId);
+      return outPick && inPick ? { outPick, inPick } : [];
+    });
 }
 
 /** True when no unfinished fixture can change the lineup's score. */

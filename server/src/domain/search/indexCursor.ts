@@ -1,9 +1,11 @@
+import { DAY_MS } from '../durations.js';
+
 /** The feed does not report its highest league id. Ids above 70,000 have been seen. */
 const MIN_LAST_LEAGUE_ID = 100_000;
 /** Mock drafts and deleted leagues leave gaps in the ids. */
 const MAX_LEAGUE_ID_GAP = 5_000;
 const MAX_FAILURE_COUNT = 3;
-const PASS_INTERVAL_MS = 24 * 60 * 60_000;
+const PASS_INTERVAL_MS = DAY_MS;
 
 /** Progress of the pass over all league ids that builds the team index. */
 export interface IndexCursor {

@@ -1,6 +1,6 @@
 import type { Forecast } from '../forecast/forecast.js';
 import { createLiveForecast, type LiveForecast } from '../forecast/liveForecast.js';
-import { getTeamMatchup, narrowToMatchup, type LeagueGameweek } from '../matchup/leagueScores.js';
+import { getTeamMatchup, narrowToMatchup, type ScoringInput } from '../matchup/leagueScores.js';
 import { createMatchupForecaster, type MatchupForecast } from '../matchup/matchupForecast.js';
 import type { IsoInstant } from '../season.js';
 import {
@@ -44,12 +44,12 @@ export function toForecastSample(seenAt: IsoInstant, forecast: MatchupForecast):
 
 export function listForecastSamples(
   frames: readonly ForecastFrame[],
-  leagueGameweek: LeagueGameweek,
+  scoringInput: ScoringInput,
   entryId: number,
 ): ForecastSample[] {
-  const matchupGameweek = narrowToMatchup(leagueGameweek, entryId);
+  const matchupInput = narrowToMatchup(scoringInput, entryId);
   return frames.map(frame => {
-    const scores = scoreFrame(matchupGameweek, frame);
+    const scores = scoreFrame(matchupInput, frame);
     const forecastMatchup = createMatchupForecaster(frame.liveForecast, scores);
     return toForecastSample(frame.observedAt, forecastMatchup(getTeamMatchup(scores, entryId)));
   });

@@ -1,5 +1,5 @@
 import type { LiveObservation } from '../feedEvents.js';
-import { scoreLeague, type LeagueGameweek, type LeagueScores } from '../matchup/leagueScores.js';
+import { scoreLeague, type ScoringInput, type LeagueScores } from '../matchup/leagueScores.js';
 import { createGameweekProgress, type GameweekProgress } from '../scoring/gameweekProgress.js';
 import type {
   Fixture,
@@ -73,7 +73,7 @@ const canChangeScore: FrameFilter = ({ fixtures, changedPlayerStats }, before) =
  */
 export function listScoringFrames(
   history: GameweekHistory,
-  { lineups }: LeagueGameweek,
+  { lineups }: ScoringInput,
 ): GameweekFrame[] {
   const playerIds = new Set(lineups.flatMap(lineup => lineup.playerIds));
   const observations = history.observations.map(({ observedAt, fixtures, changedPlayerStats }) => ({
@@ -94,7 +94,7 @@ export function sampleFrames(history: GameweekHistory): GameweekFrame[] {
 
 /** The scores as they were shown at the time, before any official subs. */
 export function scoreFrame(
-  { matches, lineups }: LeagueGameweek,
+  { matches, lineups }: ScoringInput,
   { progress }: GameweekFrame,
 ): LeagueScores {
   const pickedLineups = lineups.map(lineup => ({ ...lineup, officialSubs: null }));

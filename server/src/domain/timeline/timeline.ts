@@ -3,7 +3,7 @@ import { AVERAGE_ENTRY_ID } from '../league.js';
 import {
   getTeamMatchup,
   narrowToMatchup,
-  type LeagueGameweek,
+  type ScoringInput,
   type TeamMatchup,
 } from '../matchup/leagueScores.js';
 import type { IsoInstant } from '../season.js';
@@ -55,13 +55,13 @@ function listFrameItems(before: MatchupFrame | undefined, after: MatchupFrame): 
 /** Each points change that led to `current`, oldest first. */
 export function buildTimeline(
   history: GameweekHistory,
-  leagueGameweek: LeagueGameweek,
+  scoringInput: ScoringInput,
   current: TeamMatchup,
 ): TimelineItem[] {
   const { entryId } = current.team;
-  const matchupGameweek = narrowToMatchup(leagueGameweek, entryId);
-  const observedFrames = listScoringFrames(history, matchupGameweek).map((frame, index) => ({
-    ...getTeamMatchup(scoreFrame(matchupGameweek, frame), entryId),
+  const matchupInput = narrowToMatchup(scoringInput, entryId);
+  const observedFrames = listScoringFrames(history, matchupInput).map((frame, index) => ({
+    ...getTeamMatchup(scoreFrame(matchupInput, frame), entryId),
     seenAt: index === 0 ? null : frame.observedAt,
   }));
   // No observation holds the official subs, so the current state is the last frame.

@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '../../domain/memoizeWeakly.js';
+import { memoizeWeakly } from '../../lib/memoizeWeakly.js';
 import { shareRow } from '../jsonSerializer.js';
 
 /** A distinct number for each combination of `id` and `flags`. A string key is several times slower. */

@@ -3,8 +3,8 @@ import {
   markFeedEventsProcessed,
   saveFeedEventCursor,
 } from '../../db/feedEventRepository.js';
+import { getElapsedMs } from '../../domain/durations.js';
 import type { StoredFeedEvent } from '../../domain/feedEvents.js';
-import { getElapsedMs } from '../../domain/ingestion/cadence.js';
 import type { SeasonSnapshot } from '../../domain/season.js';
 import { planEventAlerts } from './eventPlans.js';
 import { fanOutAlerts, type AlertContext } from './fanOut.js';

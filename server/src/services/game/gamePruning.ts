@@ -3,10 +3,10 @@ import {
   deleteSeasonsBefore,
   deleteUnfollowedLeaguesBefore,
 } from '../../db/gamePruningRepository.js';
+import { DAY_MS } from '../../domain/durations.js';
 import type { StoredSeason } from '../../domain/ingestion/storedSeason.js';
 import type { IngestionContext } from './ingestionContext.js';
 
-const DAY_MS = 24 * 60 * 60_000;
 const FEED_EVENT_RETENTION_MS = 7 * DAY_MS;
 const UNFOLLOWED_LEAGUE_RETENTION_MS = 30 * DAY_MS;
 

@@ -11,7 +11,7 @@ import {
 } from '../../db/leagueRepository.js';
 import type { NotificationListener } from '../../db/notifications.js';
 import type { StoredLeague } from '../../domain/ingestion/leagueFreshness.js';
-import { createSingleFlight } from '../../domain/singleFlight.js';
+import { createSingleFlight } from '../../lib/singleFlight.js';
 import type { IngestionContext } from './ingestionContext.js';
 
 /** Each limit holds about 18,000 leagues of eight teams. */

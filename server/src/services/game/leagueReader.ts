@@ -5,7 +5,7 @@ import { isSettledIn, listDueEntryIds, type Lineups } from '../../domain/ingesti
 import type { RequestPriority } from '../../domain/ingestion/requestAllowance.js';
 import type { LeagueSnapshot } from '../../domain/league.js';
 import type { SeasonSnapshot } from '../../domain/season.js';
-import { createSingleFlight } from '../../domain/singleFlight.js';
+import { createSingleFlight } from '../../lib/singleFlight.js';
 import { createBackgroundRefreshes } from './backgroundRefreshes.js';
 import { createEntryResolver } from './entryResolver.js';
 import type { LeagueReader, SeasonReader } from './gameReader.js';

@@ -4,7 +4,7 @@ import { listObservationsAfter, seasonUpdatedTopic } from '../../db/seasonReposi
 import { ApplicationError } from '../../domain/errors.js';
 import type { LiveObservation } from '../../domain/feedEvents.js';
 import type { SeasonSnapshot } from '../../domain/season.js';
-import { createSingleFlight } from '../../domain/singleFlight.js';
+import { createSingleFlight } from '../../lib/singleFlight.js';
 import type { SeasonReader, SeasonState } from './gameReader.js';
 import type { IngestionContext } from './ingestionContext.js';
 import { requireSeason } from './seasonStore.js';

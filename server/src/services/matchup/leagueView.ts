@@ -5,7 +5,7 @@ import { getExpectedLineup } from '../../domain/matchup/expectedLineup.js';
 import type { LeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
 import {
   scoreLeague,
-  type LeagueGameweek,
+  type ScoringInput,
   type LeagueScores,
 } from '../../domain/matchup/leagueScores.js';
 import {
@@ -34,7 +34,7 @@ export interface LeagueViewSource {
 }
 
 /** One gameweek of a league, computed for all of its teams. */
-export interface LeagueView extends LeagueViewSource, LeagueGameweek {
+export interface LeagueView extends LeagueViewSource, ScoringInput {
   progress: GameweekProgress;
   isExpectedLineup: boolean;
   scores: LeagueScores;

@@ -4,7 +4,7 @@ import { getLeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
 import { getTeamMatchup, type TeamMatchup } from '../../domain/matchup/leagueScores.js';
 import { reviewMatchup, type Review } from '../../domain/matchup/review.js';
 import type { IsoInstant } from '../../domain/season.js';
-import { createSingleFlight } from '../../domain/singleFlight.js';
+import { createSingleFlight } from '../../lib/singleFlight.js';
 import type { LeagueReader, SeasonReader } from '../game/gameReader.js';
 import { formatDataVersion, type VersionedQuery } from '../versionedQuery.js';
 import { loadLeagueView, type LeagueView, type LeagueViewSource } from './leagueView.js';

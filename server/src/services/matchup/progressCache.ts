@@ -1,10 +1,10 @@
 import { memoize } from 'es-toolkit';
-import { memoizeWeakly } from '../../domain/memoizeWeakly.js';
 import {
   getGameweekProgress,
   type GameweekProgress,
 } from '../../domain/scoring/gameweekProgress.js';
 import type { SeasonSnapshot } from '../../domain/season.js';
+import { memoizeWeakly } from '../../lib/memoizeWeakly.js';
 
 const getProgressLookup = memoizeWeakly((season: SeasonSnapshot) =>
   memoize((gameweek: number) => getGameweekProgress(season, gameweek)),

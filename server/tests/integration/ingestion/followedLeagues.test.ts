@@ -8,6 +8,7 @@ import {
   NAMED_LEAGUE_COUNT,
 } from '../../../dev/simulator/leagues/leagueCatalog.js';
 import type { Phase } from '../../../dev/simulator/phases.js';
+import { MINUTE_MS } from '../../../src/domain/durations.js';
 import { addWatchItemContract } from '../../../src/http/contracts/watchlist.js';
 import { registerDeviceWithTeams } from '../../support/deviceActions.js';
 import {
@@ -157,7 +158,7 @@ describe('at settlement', () => {
 
   it('a league whose responses still predate it does not settle', async () => {
     const { server, feed } = await startWithLinkedTeams('fullTime');
-    feed.addFault(LEAGUE_PATHS, { kind: 'olderSnapshot', ageMs: 5 * 60_000 });
+    feed.addFault(LEAGUE_PATHS, { kind: 'olderSnapshot', ageMs: 5 * MINUTE_MS });
 
     await server.advanceTo('final');
 

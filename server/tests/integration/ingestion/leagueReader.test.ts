@@ -8,11 +8,12 @@ import {
   LEAGUE_IDS,
 } from '../../../dev/simulator/leagues/leagueCatalog.js';
 import type { Phase } from '../../../dev/simulator/phases.js';
+import { MINUTE_MS } from '../../../src/domain/durations.js';
 import { GAMEWEEK, startGameProcess, startServerAt } from '../../support/gameProcess.js';
 
 const LEAGUE_ID = LEAGUE_IDS.headToHead;
 const LEAGUE_SIZE = 8;
-const LEAGUE_MAX_AGE_MS = 2 * 60_000;
+const LEAGUE_MAX_AGE_MS = 2 * MINUTE_MS;
 const OUTAGE: FeedFault = { kind: 'status', status: 503 };
 
 async function startReader(phase: Phase) {

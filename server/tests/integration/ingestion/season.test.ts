@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import type { FeedFault } from '../../../dev/feed/feedFaults.js';
 import { ALL_PATHS } from '../../../dev/feed/feedServer.js';
 import { DEMO_ENTRY_ID, FIRST_SEASON_YEAR } from '../../../dev/simulator/leagues/leagueCatalog.js';
+import { MINUTE_MS } from '../../../src/domain/durations.js';
 import type { SeasonSnapshot } from '../../../src/domain/season.js';
 import {
   GAMEWEEK,
@@ -110,7 +111,7 @@ describe('a poll during play', () => {
     OUTAGE,
     { kind: 'html' },
     { kind: 'body', body: 'The game is being updated.' },
-    { kind: 'olderSnapshot', ageMs: 30 * 60_000 },
+    { kind: 'olderSnapshot', ageMs: 30 * MINUTE_MS },
   ])('keeps the last data and its updatedAt when live data is %j', async fault => {
     const server = await startServerAt('live');
     const { snapshot, updatedAt } = await readSeason(server);
@@ -145,7 +146,7 @@ describe('a poll after settlement', () => {
     const server = await startServerAt('final');
     server.feed.clearRequests();
 
-    server.clock.advanceBy(10 * 60_000);
+    server.clock.advanceBy(10 * MINUTE_MS);
     await server.runJobs();
 
     expect((await readSeason(server)).updatedAt).toBe(server.clock.now().toISOString());
@@ -179,7 +180,7 @@ describe('an injury', () => {
     injureAvailablePlayer(server);
     await server.poll();
 
-    server.feed.addFault(ALL_PATHS, { kind: 'olderSnapshot', ageMs: 5 * 60_000 });
+    server.feed.addFault(ALL_PATHS, { kind: 'olderSnapshot', ageMs: 5 * MINUTE_MS });
     await server.poll();
 
     expect(await listFeedEvents(server, 'availabilityChanged')).toHaveLength(1);

@@ -13,11 +13,10 @@ import {
 } from '../../../src/db/feedEventRepository.js';
 import { leagues } from '../../../src/db/schema/leagues.js';
 import { gameweekStats } from '../../../src/db/schema/seasons.js';
+import { DAY_MS } from '../../../src/domain/durations.js';
 import { registerDeviceWithTeams } from '../../support/deviceActions.js';
 import { readSeason, startServerAt } from '../../support/gameProcess.js';
 import { fetchMatchup } from '../../support/matchupRequests.js';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 describe('feed events', () => {
   it('commit with the state that they describe, or not at all', async () => {

@@ -54,7 +54,7 @@ describe('2026-27-gw16-classic-full', () => {
     expect(netCount).toBe(sumBy(scoringLines, line => line.value));
   });
 
-  it.each(['startedFixtureIds', 'lineupsConfirmedFixtureIds', 'finishedFixtureIds'] as const)(
+  it.each(['lineupsConfirmedFixtureIds', 'finishedFixtureIds'] as const)(
     'lists each of the ten fixtures once in %s',
     async field => {
       const fixtureIds = (await listFeedEvents(server, 'liveUpdated')).flatMap(

@@ -4,10 +4,10 @@ import { listMatchupLineups } from '../matchup/leagueScores.js';
 import type { Replacement } from '../scoring/formation.js';
 import type { ScoredLineup, ScoredPick } from '../scoring/scoredLineup.js';
 import { listCountedSubs } from '../scoring/scoreLineup.js';
+import { formatCount } from '../wording.js';
 import type { MatchupChange } from './matchupChange.js';
 import { describeScoreBriefly } from './scoreWording.js';
 import { identifyCorrection, type AlertIdentity, type TeamAlert } from './teamAlert.js';
-import { formatCount } from './wording.js';
 
 type CountedSub = Replacement<ScoredPick>;
 

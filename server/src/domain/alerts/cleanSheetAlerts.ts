@@ -3,10 +3,10 @@ import { getMatchupLink } from '../deepLinks.js';
 import { findPerformance } from '../scoring/gameweekProgress.js';
 import type { ScoredLineup } from '../scoring/scoredLineup.js';
 import type { Fixture, GameweekStats, Player, PlayerGameweek } from '../season.js';
+import { formatNames } from '../wording.js';
 import type { MatchupChange } from './matchupChange.js';
 import { describeScore, describeScoreBriefly } from './scoreWording.js';
 import type { TeamAlert } from './teamAlert.js';
-import { formatNames } from './wording.js';
 
 /** The players of one club who earned clean sheet points in one fixture. */
 interface CleanSheet {

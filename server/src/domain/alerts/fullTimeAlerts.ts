@@ -1,10 +1,10 @@
 import { maxBy } from 'es-toolkit';
 import { getReviewLink } from '../deepLinks.js';
 import { getMatchResult, type TeamMatchup } from '../matchup/leagueScores.js';
+import { formatCount, formatOrdinal } from '../wording.js';
 import type { MatchupChange } from './matchupChange.js';
 import { formatLineupScores } from './scoreWording.js';
 import { identifyCorrection, type AlertIdentity, type TeamAlert } from './teamAlert.js';
-import { formatCount, formatOrdinal } from './wording.js';
 
 const VERB_BY_RESULT = { W: 'beat', D: 'drew with', L: 'lost to' } as const;
 

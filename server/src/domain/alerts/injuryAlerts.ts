@@ -1,9 +1,9 @@
 import { getPlayerLink } from '../deepLinks.js';
 import type { AvailabilityChangedEvent } from '../feedEvents.js';
 import type { Player, SeasonSnapshot } from '../season.js';
+import { describeAvailability } from '../wording.js';
 import type { AlertDetector } from './detector.js';
 import type { TeamAlert } from './teamAlert.js';
-import { describeAvailability } from './wording.js';
 
 type AvailabilityChange = AvailabilityChangedEvent['changes'][number];
 

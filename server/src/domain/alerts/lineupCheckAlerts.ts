@@ -2,9 +2,9 @@ import { getMatchupLink } from '../deepLinks.js';
 import { STARTER_COUNT, type Lineup } from '../league.js';
 import { getExpectedLineup } from '../matchup/expectedLineup.js';
 import type { Player, SeasonSnapshot } from '../season.js';
+import { formatCount, formatList } from '../wording.js';
 import { restrictToGameweek, type AlertDetector } from './detector.js';
 import type { TeamAlert } from './teamAlert.js';
-import { formatCount, formatList } from './wording.js';
 
 function describeFlag({ name, status, chanceOfPlaying }: Player): string {
   return `${name} (${chanceOfPlaying ? `${chanceOfPlaying}% to play` : status})`;

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { HOUR_MS, MINUTE_MS } from '../durations.js';
 import type { IsoInstant, SeasonSnapshot } from '../season.js';
-import { formatCount } from './wording.js';
+import { formatCount } from '../wording.js';
 
 const LEAD_TIME_MS_BY_KIND = {
   waiverDeadline: 24 * HOUR_MS,

@@ -1,6 +1,6 @@
 import type { ScoredLineup } from '../scoring/scoredLineup.js';
+import { formatCount, formatOrdinal } from '../wording.js';
 import type { MatchupChange } from './matchupChange.js';
-import { formatCount, formatOrdinal } from './wording.js';
 
 export function formatLineupScores(team: ScoredLineup, opponent: ScoredLineup): string {
   return `${team.score}–${opponent.score}`;

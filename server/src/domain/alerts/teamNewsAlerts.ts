@@ -5,9 +5,9 @@ import { findPerformance, type GameweekProgress } from '../scoring/gameweekProgr
 import type { ScoredLineup, ScoredPick } from '../scoring/scoredLineup.js';
 import { scoreLineup } from '../scoring/scoreLineup.js';
 import type { IsoInstant } from '../season.js';
+import { describeAvailability, formatList, formatNames } from '../wording.js';
 import type { AlertDetector } from './detector.js';
 import type { TeamAlert } from './teamAlert.js';
-import { describeAvailability, formatList, formatNames } from './wording.js';
 
 function isStarter(pick: ScoredPick): boolean {
   return pick.slot <= STARTER_COUNT;

@@ -4,9 +4,9 @@ import type { LeagueEntry } from '../league.js';
 import { getTeamName } from '../matchup/teamName.js';
 import type { SeasonSnapshot } from '../season.js';
 import { resolveClaims, type WaiverClaim } from '../waivers/claims.js';
+import { formatCount, formatList } from '../wording.js';
 import { restrictToGameweek, type AlertDetector } from './detector.js';
 import type { TeamAlert } from './teamAlert.js';
-import { formatCount, formatList } from './wording.js';
 
 const MAX_LISTED_CLAIM_COUNT = 3;
 

@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit';
 import { DAY_MS } from '../durations.js';
 import { findReturnTime } from './availability.js';
 import type { Forecast, PlayerForecast } from './forecast.js';
@@ -9,6 +10,7 @@ const LONG_ABSENCE_MS = 42 * DAY_MS;
 const LONG_ABSENCE_MATCH_COUNT = 8;
 const RECOVERY_MATCH_COUNT = 3;
 const MIN_REGULAR_START_SHARE = 0.7;
+const MIN_REGULAR_START_STREAK = 5;
 
 function findBlankGameweek({ fixtures }: PlayerForecast, forecast: Forecast): number | undefined {
   return forecast.outlookGameweeks.find(id =>
@@ -17,16 +19,13 @@ function findBlankGameweek({ fixtures }: PlayerForecast, forecast: Forecast): nu
 }
 
 export function hasLongAbsence({ player, history, fixtures }: PlayerForecast): boolean {
-  if (player.status === 'unavailable') {
-    return true;
-  }
   if (player.status === 'available' || player.status === 'doubtful') {
     return false;
   }
   const returnTime = findReturnTime(player);
   const nextKickoffAt = fixtures[0]?.fixture.kickoffAt ?? null;
   return returnTime === null || nextKickoffAt === null
-    ? countMissedMatches(history) >= LONG_ABSENCE_MATCH_COUNT
+    ? player.status === 'unavailable' || countMissedMatches(history) >= LONG_ABSENCE_MATCH_COUNT
     : returnTime - Date.parse(nextKickoffAt) > LONG_ABSENCE_MS;
 }
 
@@ -44,6 +43,16 @@ export function hasShortSetback(playerForecast: PlayerForecast, forecast: Foreca
   return playerForecast.player.status === 'available'
     ? mayBeRecovering(playerForecast) || findBlankGameweek(playerForecast, forecast) !== undefined
     : !hasLongAbsence(playerForecast);
+}
+
+/** True for an unflagged regular starter who has missed the latest match and no other. */
+export function hasSingleAbsence({ player, history }: PlayerForecast): boolean {
+  const earlierStarts = takeWhile(history.slice(1), match => match.isStart);
+  return (
+    player.status === 'available' &&
+    countMissedMatches(history) === 1 &&
+    earlierStarts.length >= MIN_REGULAR_START_STREAK
+  );
 }
 
 function describeFlag(playerForecast: PlayerForecast): string | null {

@@ -1,5 +1,6 @@
 import { compact, minBy, sumBy, takeWhile } from 'es-toolkit';
 import { getOpponentClubId } from '../fixtureClubs.js';
+import { formatCount, formatList } from '../wording.js';
 import {
   type FixtureForecast,
   type Forecast,
@@ -25,12 +26,6 @@ interface Strength {
 }
 
 type StrengthDescriber = (playerForecast: PlayerForecast, forecast: Forecast) => Strength | null;
-
-const listFormat = new Intl.ListFormat('en-GB');
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 export function listRecentMatches({ history }: PlayerForecast): MatchRecord[] {
   return history.slice(0, RECENT_MATCH_COUNT);
@@ -69,7 +64,7 @@ const describeAttackingReturns: StrengthDescriber = playerForecast => {
   ]);
   return {
     headline: `${returns.join(', ')} in last ${matches.length}`,
-    predicate: `has ${listFormat.format(returns)} in ${formatPeriod(matches)}`,
+    predicate: `has ${formatList(returns)} in ${formatPeriod(matches)}`,
   };
 };
 
@@ -155,6 +150,6 @@ export function describeStrength(outlook: PlayerOutlook, forecast: Forecast): St
   const opponentNames = fixtures.map(fixture => getOpponent(forecast, player.clubId, fixture).name);
   return {
     headline: `${projectedPoints.toFixed(1)} points projected`,
-    predicate: `faces ${listFormat.format(opponentNames)} next`,
+    predicate: `faces ${formatList(opponentNames)} next`,
   };
 }

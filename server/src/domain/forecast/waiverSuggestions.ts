@@ -2,12 +2,14 @@ import type { Ownership, Substitution } from '../league.js';
 import { POSITIONS } from '../season.js';
 import type { Forecast } from './forecast.js';
 import { type PlayerOutlook, rankFreeAgents, rankPlayers } from './outlook.js';
-import { describeSetback, hasLongAbsence, hasShortSetback } from './setbacks.js';
+import { describeSetback, hasLongAbsence, hasShortSetback, hasSingleAbsence } from './setbacks.js';
 import { describeStrength } from './strengths.js';
 
 const MAX_SUGGESTION_COUNT = 5;
 /** A smaller gain over three gameweeks is within the model's error. */
 const MIN_PROJECTED_GAIN = 1;
+/** A rival would claim a strong player at once, so dropping him must gain two points a gameweek. */
+const MIN_GAIN_OVER_STRONG_PLAYER = 6;
 const STRONG_POINTS_PER_MATCH = 4;
 const STRONG_DRAFT_RANK = 50;
 
@@ -26,14 +28,15 @@ function isStrongPlayer({ player, pointsWhenFit }: PlayerOutlook): boolean {
 
 /** A drop is permanent, so the signing must also be the better player beyond the outlook. */
 function isUpgrade(incoming: PlayerOutlook, outgoing: PlayerOutlook): boolean {
+  const minGain = isStrongPlayer(outgoing) ? MIN_GAIN_OVER_STRONG_PLAYER : MIN_PROJECTED_GAIN;
   return (
-    incoming.projectedPoints - outgoing.projectedPoints >= MIN_PROJECTED_GAIN &&
+    incoming.projectedPoints - outgoing.projectedPoints >= minGain &&
     (incoming.pointsWhenFit >= outgoing.pointsWhenFit || hasLongAbsence(outgoing))
   );
 }
 
 function explainSwap(forecast: Forecast, incoming: PlayerOutlook, outgoing: PlayerOutlook): string {
-  const strength = `${incoming.player.name} ${describeStrength(incoming, forecast)}.`;
+  const strength = `${incoming.player.name} ${describeStrength(incoming, forecast).predicate}.`;
   const setback = describeSetback(outgoing, forecast);
   return setback === null ? strength : `${strength} ${outgoing.player.name} ${setback}.`;
 }
@@ -73,6 +76,7 @@ export function suggestWaivers(
   const suggestions = POSITIONS.flatMap(position => {
     const squad = rankPlayers(forecast, position)
       .filter(({ player }) => ownership.ownerByPlayerId.get(player.id) === entryId)
+      .filter(outlook => !hasSingleAbsence(outlook))
       .filter(outlook => !(isStrongPlayer(outlook) && hasShortSetback(outlook, forecast)));
     return suggestSwaps(forecast, squad, rankFreeAgents(forecast, ownership, position));
   });

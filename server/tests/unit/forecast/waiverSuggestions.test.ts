@@ -122,6 +122,35 @@ describe('suggestWaivers', () => {
     expect(suggestForSquad([recovered])).toEqual([]);
   });
 
+  it('keeps a strong player who is ineligible for one match', () => {
+    const ineligible: PlayerOptions = {
+      ...UNUSED,
+      draftRank: 30,
+      status: 'unavailable',
+      chanceOfPlaying: 0,
+      news: 'Ineligible to face parent club - Expected back 7 Nov',
+      newsAddedAt: '2026-10-28T10:00:00.000Z',
+    };
+
+    expect(suggestForSquad([ineligible])).toEqual([]);
+  });
+
+  it.each([
+    { draftRank: 4, expectedCount: 0 },
+    { draftRank: 200, expectedCount: 1 },
+  ])(
+    'makes $expectedCount suggestions with a small gain over draft rank $draftRank',
+    ({ draftRank, expectedCount }) => {
+      const suggestions = suggestForSquad([{ id: 1, draftRank, expectedGoals: 0.1 }]);
+
+      expect(suggestions).toHaveLength(expectedCount);
+    },
+  );
+
+  it('keeps a regular starter who has missed only the latest match', () => {
+    expect(suggestForSquad([{ id: 1, expectedGoals: 0.1, missedGameweeks: [10] }])).toEqual([]);
+  });
+
   it('drops a strong player who is out for months', () => {
     const [suggestion] = suggestForSquad([{ ...STAR, ...buildInjury('1 Apr') }]);
 

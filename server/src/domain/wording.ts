@@ -1,5 +1,5 @@
 import { capitalize } from 'es-toolkit';
-import type { Player } from '../season.js';
+import type { Player } from './season.js';
 
 const listFormat = new Intl.ListFormat('en-GB');
 const ordinalRules = new Intl.PluralRules('en-GB', { type: 'ordinal' });

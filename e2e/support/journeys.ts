@@ -10,7 +10,7 @@ export function matchLabel(...parts: string[]): RegExp {
 }
 
 /** The app applies a change at once and sends it later. This resolves once the server has it. */
-export async function saveChange({ page }: Phone, path: string, makeChange: () => Promise<void>) {
+async function saveChange({ page }: Phone, path: string, makeChange: () => Promise<void>) {
   const [acknowledgement] = await Promise.all([
     page.waitForResponse(
       response =>

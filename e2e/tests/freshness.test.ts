@@ -6,7 +6,7 @@ import { computeExpectedScore, getOpponent } from '../support/gameQueries.js';
 import { getScoreCard, launchWithTeam } from '../support/journeys.js';
 import { USER_TEAM } from '../support/teams.js';
 
-const LIVE_REFRESH_INTERVAL_MS = 30_000;
+const IN_PLAY_INTERVAL_MS = 30_000;
 
 test('a feed outage shows "Scores delayed" with the last score until the feed recovers', async ({
   phone,
@@ -19,7 +19,7 @@ test('a feed outage shows "Scores delayed" with the last score until the feed re
   await backend.setFeedOutage(true);
   await backend.advanceClockBy(5 * MINUTE_MS);
   await phone.waitForClockSync();
-  await phone.page.clock.fastForward(LIVE_REFRESH_INTERVAL_MS);
+  await phone.page.clock.fastForward(IN_PLAY_INTERVAL_MS);
 
   await expect(phone.getElement('alert')).toContainText(/Scores delayed.*Last updated 16:16/);
   await expect(getScoreCard(phone, lastScore)).toBeVisible();

@@ -36,6 +36,16 @@ export function listFollowers(database: Database, season: number, leagueIds: rea
   return selectFollowers(database, season, sql`league_id = any(${sql.param(leagueIds)})`);
 }
 
+/** The devices' links to the leagues after `leagueId`. */
+export function listLaterFollowers(
+  database: Database,
+  { season, leagueId }: LeagueKey,
+  deviceIds: readonly string[],
+) {
+  const condition = sql`devices.id = any(${sql.param(deviceIds)}) and league_id > ${leagueId}`;
+  return selectFollowers(database, season, condition);
+}
+
 /** One item for each of the device's teams. */
 export function listDeviceFollowers(database: Database, season: number, deviceId: string) {
   return selectFollowers(database, season, sql`devices.id = ${deviceId}`);

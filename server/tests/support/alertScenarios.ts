@@ -24,6 +24,8 @@ export interface PollScenario {
   event?: Partial<LiveUpdatedEvent>;
   /** Empty for a classic league. */
   matches?: LeagueMatch[];
+  /** The entry whose lineup is not stored. */
+  missingEntryId?: number;
 }
 
 function buildSquads({ team, opponent }: PollScenario): Squad[] {
@@ -85,5 +87,8 @@ export function buildLiveUpdate(scenario: PollScenario): LiveUpdate {
 /** The alerts that the poll raises for entry 1. */
 export function detectLiveAlerts(scenario: PollScenario): TeamAlert[] {
   const league = buildAlertLeague(buildSquads(scenario), scenario.matches);
-  return createLiveDetector(buildLiveUpdate(scenario))(league)(1);
+  const lineups = indexByEntryId(
+    [...league.lineups.values()].filter(({ entryId }) => entryId !== scenario.missingEntryId),
+  );
+  return createLiveDetector(buildLiveUpdate(scenario))({ ...league, lineups })(1);
 }

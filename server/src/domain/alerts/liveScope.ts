@@ -22,7 +22,9 @@ export function getLiveScope(update: LiveUpdate): 'allLeagues' | 'noLeagues' | A
   const changedPlayers = event.changedPlayerIds
     .filter(playerId => season.players.has(playerId))
     .map(playerId => progress.getPlayerProgress(playerId));
-  const canChangeResult = changedPlayers.some(({ playStatus }) => playStatus === 'done');
+  const hasPostponement = progress.fixtures.length < previousProgress.fixtures.length;
+  const canChangeResult =
+    hasPostponement || changedPlayers.some(({ playStatus }) => playStatus === 'done');
   const eventLists = [event.incidents, event.finishedFixtureIds, event.lineupsConfirmedFixtureIds];
   if (canChangeResult || eventLists.some(list => list.length > 0)) {
     return 'allLeagues';

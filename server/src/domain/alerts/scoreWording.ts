@@ -11,8 +11,11 @@ function describeLead(team: ScoredLineup, opponent: ScoredLineup): string {
 }
 
 /** "You lead Gegenpressed 47–41." In a classic league, the score and the gameweek rank. */
-export function describeScore({ matchup, opponentName }: MatchupChange): string {
+export function describeScore({ matchup, opponentName, isPartial }: MatchupChange): string {
   const { team, opponent, gameweekRank } = matchup;
+  if (isPartial) {
+    return `You're on ${formatCount(team.score, 'point')}.`;
+  }
   if (!opponent) {
     return `You're ${formatOrdinal(gameweekRank)} this week on ${formatCount(team.score, 'point')}.`;
   }

@@ -17,7 +17,7 @@ function formatPickName(pick: ScoredPick): string {
   return isStarter(pick) ? pick.player.name : `${pick.player.name} (bench)`;
 }
 
-/** The availability of the team's players who kick off at `kickoffAt`, if one of them is a starter. */
+/** The availability of the team's players who kick off at `kickoffAt`. */
 function listKickoffNewsAlerts(
   { entryId, picks }: ScoredLineup,
   kickoffAt: IsoInstant,
@@ -26,7 +26,7 @@ function listKickoffNewsAlerts(
   const slotPicks = picks.filter(pick =>
     pick.fixtures.some(fixture => fixture.kickoffAt === kickoffAt),
   );
-  if (!slotPicks.some(isStarter)) {
+  if (slotPicks.length === 0) {
     return [];
   }
   const [available, flagged] = partition(slotPicks, pick => pick.player.status === 'available');

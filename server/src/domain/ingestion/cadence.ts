@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../durations.js';
 
 /**
  * How long a response that is older than the stored state is discarded. The feed's CDN caches for
- * 5 minutes, so a regression that outlasts this is real, such as an abandoned match.
+ * 5 minutes, so a regression that outlasts this is real, such as a restarted match.
  */
 export const OLDER_RESPONSE_TIMEOUT_MS = 15 * MINUTE_MS;
 

@@ -12,6 +12,10 @@ export type LiveData = Omit<GameweekStats, 'isSettled'>;
 export function isOlderLiveData(live: LiveData, stored: LiveData): boolean {
   return stored.fixtures.some(storedFixture => {
     const fixture = live.fixtures.find(({ id }) => id === storedFixture.id);
+    // An abandoned fixture leaves the gameweek, whereas an older response would still list it.
+    if (!fixture && storedFixture.state === 'live' && live.fixtures.length > 0) {
+      return false;
+    }
     const hasReopened = storedFixture.state === 'finished' && fixture?.state !== 'finished';
     const clockDecrease = (storedFixture.minute ?? 0) - (fixture?.minute ?? 0);
     return hasReopened || clockDecrease > MAX_CLOCK_DECREASE_MINUTES;

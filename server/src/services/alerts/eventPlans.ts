@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database.js';
 import { listAutoSubLeagueIds, listLeagueWatchItems } from '../../db/fanOutRepository.js';
 import { listFollowedLeagueIds } from '../../db/followedLeagueRepository.js';
-import { createInjuryDetector, listNewlyFlaggedPlayers } from '../../domain/alerts/injuryAlerts.js';
+import { createInjuryDetector, listReportedPlayers } from '../../domain/alerts/injuryAlerts.js';
 import { createLiveDetector, createSettlementDetector } from '../../domain/alerts/liveAlerts.js';
 import { getLiveScope } from '../../domain/alerts/liveScope.js';
 import { createWaiverResultsDetector } from '../../domain/alerts/waiverAlerts.js';
@@ -52,13 +52,13 @@ async function planInjuryAlerts(
   { database, season, stored }: PlanInput,
   event: AvailabilityChangedEvent,
 ): Promise<EventPlan | null> {
-  const flaggedPlayers = listNewlyFlaggedPlayers(event, season.players);
-  if (flaggedPlayers.length === 0) {
+  const reportedPlayers = listReportedPlayers(event, season.players);
+  if (reportedPlayers.length === 0) {
     return null;
   }
   return {
     leagueIds: await listFollowedLeagueIds(database, stored.season),
-    detectAlerts: createInjuryDetector(flaggedPlayers, stored.id),
+    detectAlerts: createInjuryDetector(reportedPlayers, stored.id),
   };
 }
 

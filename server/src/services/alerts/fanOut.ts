@@ -1,11 +1,17 @@
-import { chunk, groupBy, memoize } from 'es-toolkit';
+import { chunk, groupBy, intersectionBy, memoize, uniq } from 'es-toolkit';
 import type { Logger } from 'pino';
 import type { Database } from '../../db/database.js';
-import { filterLoggedKeys, listFollowers, listSquadMoves } from '../../db/fanOutRepository.js';
+import {
+  filterLoggedKeys,
+  listFollowers,
+  listLaterFollowers,
+  listSquadMoves,
+} from '../../db/fanOutRepository.js';
 import {
   addressAlerts,
   type AlertCandidate,
   type AlertTrigger,
+  type Follower,
   type OutgoingAlert,
 } from '../../domain/alerts/addressing.js';
 import type { AlertDetector, AlertLeague, SquadMoves } from '../../domain/alerts/detector.js';
@@ -14,7 +20,7 @@ import { recordAlerts } from '../delivery/alertLog.js';
 import type { FanOutReader } from '../game/gameReader.js';
 
 /** Small enough that the first alerts leave at once and no batch blocks the event loop for long. */
-const LEAGUE_BATCH_SIZE = 100;
+export const LEAGUE_BATCH_SIZE = 100;
 
 const UNKNOWN_MOVES: SquadMoves = { transactions: null, trades: [] };
 
@@ -64,15 +70,12 @@ async function loadLeagues(
   }));
 }
 
-async function listCandidates(
+function listCandidates(
   context: AlertContext,
   plan: FanOutPlan,
-  leagueIds: readonly number[],
-): Promise<AlertCandidate[]> {
-  const [leagues, followers] = await Promise.all([
-    loadLeagues(context, plan, leagueIds),
-    listFollowers(context.database, plan.trigger.season, leagueIds),
-  ]);
+  leagues: readonly AlertLeague[],
+  followers: readonly Follower[],
+): AlertCandidate[] {
   const followersByLeagueId = groupBy(followers, follower => follower.leagueId);
 
   return leagues.flatMap(league => {
@@ -87,6 +90,39 @@ async function listCandidates(
       return [];
     }
   });
+}
+
+function getCandidateKey({ follower, alert }: AlertCandidate): string {
+  return `${follower.deviceId}:${alert.kind}:${alert.eventKey}`;
+}
+
+/**
+ * An opponent's player can be the device's own in a league of a later batch. The first alert to be
+ * recorded is the one that stays, so that league's version must be a candidate now.
+ */
+async function listLaterVersions(
+  context: AlertContext,
+  plan: FanOutPlan,
+  candidates: readonly AlertCandidate[],
+  lastLeagueId: number,
+): Promise<AlertCandidate[]> {
+  const replaceable = candidates.filter(
+    ({ follower, alert }) => follower.hasSeveralTeams && alert.isAboutOpponent,
+  );
+  if (replaceable.length === 0) {
+    return [];
+  }
+  const followers = await listLaterFollowers(
+    context.database,
+    { season: plan.trigger.season, leagueId: lastLeagueId },
+    uniq(replaceable.map(({ follower }) => follower.deviceId)),
+  );
+  const leagues = await loadLeagues(context, plan, uniq(followers.map(({ leagueId }) => leagueId)));
+  return intersectionBy(
+    listCandidates(context, plan, leagues, followers),
+    replaceable,
+    getCandidateKey,
+  );
 }
 
 async function removeOrphanedCorrections(database: Database, alerts: OutgoingAlert[]) {
@@ -109,7 +145,14 @@ async function listBatchAlerts(
   plan: FanOutPlan,
   leagueIds: readonly number[],
 ) {
-  const candidates = await listCandidates(context, plan, leagueIds);
+  const [leagues, followers] = await Promise.all([
+    loadLeagues(context, plan, leagueIds),
+    listFollowers(context.database, plan.trigger.season, leagueIds),
+  ]);
+  const batchCandidates = listCandidates(context, plan, leagues, followers);
+  const candidates = batchCandidates.concat(
+    await listLaterVersions(context, plan, batchCandidates, Math.max(...leagueIds)),
+  );
   const recipients = plan.isRecipient ? candidates.filter(plan.isRecipient) : candidates;
   const alerts = addressAlerts(recipients, plan.trigger, context.clock.now());
   return removeOrphanedCorrections(context.database, alerts);

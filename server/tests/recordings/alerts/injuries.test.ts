@@ -20,15 +20,19 @@ function readChances({ feed }: ReplayServer): Map<number, number> {
   return new Map(elements.map(item => [item.id, item.chance_of_playing_next_round ?? FULL_CHANCE]));
 }
 
-/** Replays to the end. The result has "entryId playerId" for each fall in an owned player's chance. */
-async function replayChanceDecreases(server: ReplayServer): Promise<string[]> {
+function isReportedChange(previousChance = FULL_CHANCE, chance = FULL_CHANCE): boolean {
+  return chance < previousChance || (chance === FULL_CHANCE && previousChance < FULL_CHANCE);
+}
+
+/** Replays to the end. The result has "entryId playerId" for each change to report to an owner. */
+async function replayChanceChanges(server: ReplayServer): Promise<string[]> {
   const labels: string[] = [];
   let previousChances = readChances(server);
   while (await server.stepSnapshot()) {
     const chances = readChances(server);
     const owners = ownersSchema.parse(server.feed.readJson(`/league/${LEAGUE_ID}/element-status`));
     for (const { element, owner } of owners.element_status) {
-      if (owner !== null && (chances.get(element) ?? 0) < (previousChances.get(element) ?? 0)) {
+      if (owner !== null && isReportedChange(previousChances.get(element), chances.get(element))) {
         labels.push(`${owner} ${element}`);
       }
     }
@@ -37,7 +41,7 @@ async function replayChanceDecreases(server: ReplayServer): Promise<string[]> {
   return labels;
 }
 
-it("alerts each owner once when a player's chance of playing falls", async () => {
+it("alerts each owner once when a player's chance of playing falls or his flag clears", async () => {
   const server = await startReplayServer(['2026-27-gw17-h2h-lifecycle']);
   onTestFinished(server.stop);
   const teams = await Promise.all(
@@ -47,7 +51,7 @@ it("alerts each owner once when a player's chance of playing falls", async () =>
     })),
   );
 
-  const expectedLabels = await replayChanceDecreases(server);
+  const expectedLabels = await replayChanceChanges(server);
 
   const labels = await Promise.all(
     teams.map(async ({ entryId, device }) =>

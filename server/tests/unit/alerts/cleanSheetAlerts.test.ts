@@ -16,6 +16,7 @@ function listClubAlerts(playerIds: number[]) {
     opponentName: 'Team 2',
     teamCount: 2,
     isSettled: false,
+    isPartial: false,
   };
   const pointsByPlayerId = new Map(playerIds.map(playerId => [playerId, 4]));
   return listCleanSheetAlerts(change, [{ fixtureId: 1, clubId: 1, pointsByPlayerId }]);

@@ -3,7 +3,7 @@ import { HOUR_MS } from '../../../src/domain/durations.js';
 import { AVERAGE_ENTRY_ID } from '../../../src/domain/league.js';
 import { buildIncident, detectLiveAlerts } from '../../support/alertScenarios.js';
 import { buildMatch } from '../../support/leagueBuilders.js';
-import { ABSENT, PLAYED, PLAYING } from '../../support/lineupBuilders.js';
+import { ABSENT, PLAYED, PLAYING, TO_PLAY } from '../../support/lineupBuilders.js';
 
 const SCORING_TEAM = { slots: { 10: { ...PLAYING, points: 5 } } };
 const GOAL_EVENT = { incidents: [buildIncident(110)] };
@@ -65,12 +65,23 @@ it('does not alert points that come with no goal or assist', () => {
 });
 
 describe('after an outage', () => {
-  it('of an hour, lists every goal and pushes three', () => {
+  /** Four goals in fixtures that kicked off during the outage and have reached `minutes`. */
+  function listSilentFlags(minutes: number): boolean[] {
     const incidents = [107, 108, 109, 110].map(playerId => buildIncident(playerId));
+    const alerts = detectLiveAlerts({
+      before: { team: { otherSlots: TO_PLAY } },
+      team: { otherSlots: { ...PLAYING, minutes } },
+      event: { incidents, observationGapMs: HOUR_MS },
+    });
+    return alerts.map(alert => alert.isSilent === true);
+  }
 
-    const alerts = detectLiveAlerts({ event: { incidents, observationGapMs: HOUR_MS } });
+  it('of an hour, lists every goal and pushes three', () => {
+    expect(listSilentFlags(45)).toEqual([false, false, false, true]);
+  });
 
-    expect(alerts.map(alert => alert.isSilent === true)).toEqual([false, false, false, true]);
+  it('of an hour, pushes every goal of fixtures that have just kicked off', () => {
+    expect(listSilentFlags(10)).toEqual([false, false, false, false]);
   });
 
   it('of four hours, reports only the fixtures that are still in play', () => {

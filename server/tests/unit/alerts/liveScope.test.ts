@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { getLiveScope } from '../../../src/domain/alerts/liveScope.js';
 import { buildIncident, buildLiveUpdate, type PollScenario } from '../../support/alertScenarios.js';
-import { ABSENT, LEFT_OUT, PLAYED } from '../../support/lineupBuilders.js';
+import { ABSENT, LEFT_OUT, PLAYED, TO_PLAY } from '../../support/lineupBuilders.js';
 
 it.each<[string, PollScenario]>([
   ['only the clocks advance', {}],
@@ -17,6 +17,10 @@ it.each<[string, PollScenario]>([
 it.each<[string, PollScenario]>([
   ['a goal is scored', { event: { incidents: [buildIncident(110)] } }],
   ['a fixture finishes', { event: { finishedFixtureIds: [1] } }],
+  [
+    'a fixture is postponed',
+    { before: { team: { slots: { 2: TO_PLAY } } }, team: { slots: { 2: [] } } },
+  ],
   [
     "a finished player's points are revised",
     { team: { slots: { 10: PLAYED } }, event: { changedPlayerIds: [110] } },

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   createInjuryDetector,
-  listNewlyFlaggedPlayers,
+  listReportedPlayers,
 } from '../../../src/domain/alerts/injuryAlerts.js';
 import { createLineupCheckDetector } from '../../../src/domain/alerts/lineupCheckAlerts.js';
 import { createWatchlistDetector } from '../../../src/domain/alerts/watchlistAlerts.js';
@@ -28,10 +28,10 @@ function indexPlayers(...changedPlayers: Player[]) {
 describe('injury', () => {
   function detectInjuries(previous: Player | undefined, player: Player) {
     const previousPlayers = new Map(previous && [[previous.id, previous]]);
-    const flaggedPlayers = detectAvailabilityChanges(previousPlayers, [player]).flatMap(event =>
-      listNewlyFlaggedPlayers(event, indexPlayers(player)),
+    const reportedPlayers = detectAvailabilityChanges(previousPlayers, [player]).flatMap(event =>
+      listReportedPlayers(event, indexPlayers(player)),
     );
-    return createInjuryDetector(flaggedPlayers, 1)(buildAlertLeague())(1);
+    return createInjuryDetector(reportedPlayers, 1)(buildAlertLeague())(1);
   }
 
   function detectFlagChange(previous: Partial<Player>, current: Partial<Player>, id = 113) {
@@ -54,7 +54,13 @@ describe('injury', () => {
     expect(detectFlagChange(DOUBTFUL, INJURED)).toMatchObject([{ title: 'Player 113 is injured' }]);
   });
 
-  it('ignores a recovery', () => {
+  it('alerts when a flag is cleared', () => {
+    expect(detectFlagChange(DOUBTFUL, { chanceOfPlaying: 100 })).toMatchObject([
+      { title: 'Player 113 is available again' },
+    ]);
+  });
+
+  it('ignores a partial recovery', () => {
     expect(detectFlagChange(INJURED, DOUBTFUL)).toEqual([]);
   });
 

@@ -32,8 +32,12 @@ describe('before a kickoff', () => {
     ]);
   });
 
-  it('skips a slot with only bench players', () => {
-    expect(detectKickoffNews({ 13: inSlot })).toEqual([]);
+  it('covers a slot with only bench players', () => {
+    expect(detectKickoffNews({ 13: inSlot })).toMatchObject([{ playerIds: [113] }]);
+  });
+
+  it("skips a slot with none of the team's players", () => {
+    expect(detectKickoffNews({})).toEqual([]);
   });
 });
 

@@ -8,6 +8,7 @@ import {
   IDLE_INTERVAL_MS,
   SCORER_ID,
 } from '../../support/pollBuilders.js';
+import { buildFixture } from '../../support/seasonBuilders.js';
 
 const FINISHED_LIVE = buildLiveData({ state: 'finished', minute: 90 });
 const FINISHED_REPORT = buildReport({ isCurrentGameweekFinished: true });
@@ -36,6 +37,14 @@ describe('a live response', () => {
     const { events } = runPoll({ live: buildLiveData({ minute: 31 }) });
 
     expect(events).toMatchObject([{ changedPlayerIds: [] }]);
+  });
+
+  it('is accepted at once when an abandoned fixture has left the gameweek', () => {
+    const live = buildLiveData();
+    const abandoned = buildFixture({ id: 2, state: 'live', minute: 30 });
+    const { runPoll } = createPollSequence({ ...live, fixtures: [...live.fixtures, abandoned] });
+
+    expect(changesSnapshot(runPoll({ live }))).toBe(true);
   });
 
   it('carries the length of the outage before it', () => {

@@ -1,4 +1,3 @@
-import { upperFirst } from 'es-toolkit';
 import type { Ownership } from '../league.js';
 import { type Position, POSITIONS } from '../season.js';
 import type { Forecast } from './forecast.js';
@@ -12,5 +11,5 @@ export function selectFeaturedPicks(forecast: Forecast, ownership: Ownership): M
   const picks = POSITIONS.flatMap(position =>
     rankFreeAgents(forecast, ownership, position, FEATURED_COUNT_BY_POSITION[position]),
   );
-  return new Map(picks.map(pick => [pick.player.id, upperFirst(describeStrength(pick, forecast))]));
+  return new Map(picks.map(pick => [pick.player.id, describeStrength(pick, forecast).headline]));
 }

@@ -35,8 +35,8 @@ export function formatPeriod(matches: readonly MatchRecord[]): string {
   return matches.length === 1 ? 'the last match' : `the last ${matches.length} matches`;
 }
 
-function getOpponentName(forecast: Forecast, clubId: number, { fixture }: FixtureForecast): string {
-  return forecast.clubs.get(getOpponentClubId(fixture, clubId))?.name ?? '';
+function getOpponent(forecast: Forecast, clubId: number, { fixture }: FixtureForecast) {
+  return forecast.clubs.get(getOpponentClubId(fixture, clubId)) ?? { name: '', shortName: '' };
 }
 
 const describeDoubleGameweek: StrengthDescriber = ({ fixtures }, { outlookGameweeks }) => {

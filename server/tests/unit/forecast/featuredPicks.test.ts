@@ -44,16 +44,13 @@ describe('selectFeaturedPicks', () => {
 
   it.each<[string, Omit<PlayerOptions, 'id'>]>([
     [
-      'Has 5 assists in the last 5 matches',
+      '5 assists in last 5',
       { performance: { statLines: [{ stat: 'assists', value: 1, points: 3 }] } },
     ],
-    ['% clean-sheet odds against Club 2', { position: 'DEF' }],
-    [
-      'Earned defensive points in 5 of the last 5 matches',
-      { performance: { defensiveActionCount: 12 } },
-    ],
-    ['Had chances worth 2.5 goals in the last 5 matches', { expectedGoals: 0.5 }],
-    ['Has started the last 10 matches', {}],
+    ['% clean sheet v ', { position: 'DEF' }],
+    ['Defensive points in 5 of 5', { performance: { defensiveActionCount: 12 } }],
+    ['2.5 xG in last 5', { expectedGoals: 0.5 }],
+    ['10 starts in a row', {}],
   ])('gives the reason "%s"', (expected, options) => {
     const forecast = buildForecast({ players: [{ id: 1, ...options }] });
 
@@ -66,14 +63,14 @@ describe('selectFeaturedPicks', () => {
       getFixtureOverrides: overrideFirstClubFixture(20, { gameweek: 12 }),
     });
 
-    expect(selectFeaturedPicks(forecast, buildOwnership()).get(1)).toBe(
-      'Plays twice in gameweek 12',
-    );
+    expect(selectFeaturedPicks(forecast, buildOwnership()).get(1)).toBe('Plays twice in GW 12');
   });
 
-  it('names the next opponent when nothing else stands out', () => {
+  it('gives the projection when nothing else stands out', () => {
     const forecast = buildForecast({ players: [{ id: 1 }], playedGameweekCount: 0 });
 
-    expect(selectFeaturedPicks(forecast, buildOwnership()).get(1)).toMatch(/^Faces Club 2.* next$/);
+    expect(selectFeaturedPicks(forecast, buildOwnership()).get(1)).toMatch(
+      /^\d+\.\d points projected$/,
+    );
   });
 });

@@ -6,7 +6,7 @@ import type { Database } from './database.js';
 import { accounts } from './schema/accounts.js';
 import { devices } from './schema/devices.js';
 import { profiles, teamLinks, watchItems } from './schema/profiles.js';
-import { listTeamLinks, upsertTeamLinks } from './teamLinkRepository.js';
+import { insertTeamLinks, listTeamLinks } from './teamLinkRepository.js';
 import { insertWatchItems, listWatchItems } from './watchItemRepository.js';
 
 /** Resolves to the id of the new profile. */
@@ -59,7 +59,7 @@ export async function replaceProfileItems(
   await transaction.delete(teamLinks).where(eq(teamLinks.profileId, profileId));
   await transaction.delete(watchItems).where(eq(watchItems.profileId, profileId));
   if (items.teamLinks.length > 0) {
-    await upsertTeamLinks(transaction, profileId, items.teamLinks);
+    await insertTeamLinks(transaction, profileId, items.teamLinks);
   }
   if (items.watchItems.length > 0) {
     await insertWatchItems(transaction, profileId, items.watchItems);

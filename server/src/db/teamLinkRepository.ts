@@ -1,8 +1,10 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { TeamLink } from '../domain/devices/profile.js';
 import type { Database } from './database.js';
+import type { LeagueKey } from './leagueRepository.js';
 import { teamLinks } from './schema/profiles.js';
+import { teamIndex } from './schema/teamIndex.js';
 
 /** Oldest first. */
 export async function listTeamLinks(database: Database, profileId: string): Promise<TeamLink[]> {
@@ -17,8 +19,8 @@ export async function listTeamLinks(database: Database, profileId: string): Prom
   }));
 }
 
-/** An existing link takes the new names and keeps its id and `addedAt`. */
-export async function upsertTeamLinks(
+/** Skips a team that the profile has linked already. */
+export async function insertTeamLinks(
   database: Database,
   profileId: string,
   links: TeamLink[],
@@ -26,10 +28,28 @@ export async function upsertTeamLinks(
   await database
     .insert(teamLinks)
     .values(links.map(link => ({ ...link, profileId, addedAt: new Date(link.addedAt) })))
-    .onConflictDoUpdate({
-      target: [teamLinks.profileId, teamLinks.season, teamLinks.entryId],
-      set: { teamName: sql`excluded.team_name`, leagueName: sql`excluded.league_name` },
-    });
+    .onConflictDoNothing();
+}
+
+/** Copies the league's current names from the team index to its links. */
+export async function refreshTeamLinkNames(
+  database: Database,
+  { season, leagueId }: LeagueKey,
+): Promise<void> {
+  const { teamName, leagueName } = teamIndex;
+  await database
+    .update(teamLinks)
+    .set({ teamName, leagueName })
+    .from(teamIndex)
+    .where(
+      and(
+        eq(teamLinks.season, season),
+        eq(teamLinks.leagueId, leagueId),
+        eq(teamIndex.season, season),
+        eq(teamIndex.entryId, teamLinks.entryId),
+        or(ne(teamLinks.teamName, teamName), ne(teamLinks.leagueName, leagueName)),
+      ),
+    );
 }
 
 export async function deleteTeamLink(

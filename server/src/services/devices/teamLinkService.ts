@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { without } from 'es-toolkit';
 import type { Database } from '../../db/database.js';
 import { getPrefs, updatePrefs } from '../../db/profileRepository.js';
-import { deleteTeamLink, listTeamLinks, upsertTeamLinks } from '../../db/teamLinkRepository.js';
+import { deleteTeamLink, insertTeamLinks, listTeamLinks } from '../../db/teamLinkRepository.js';
 import { deleteWatchItemsOfUnlinkedLeagues } from '../../db/watchItemRepository.js';
 import type { Clock } from '../../domain/clock.js';
 import type { Device } from '../../domain/devices/device.js';
@@ -104,7 +104,7 @@ export function createTeamLinkService({
     async addTeamLink(device: Device, team: TeamReference) {
       const newLink = await buildTeamLink(team);
       const links = await changeProfile(database, device.id, async (transaction, profileId) => {
-        await upsertTeamLinks(transaction, profileId, [newLink]);
+        await insertTeamLinks(transaction, profileId, [newLink]);
         const { keptLinks, overflowLinks, displacedLinks } = applyTeamLinkLimit(
           await listTeamLinks(transaction, profileId),
         );

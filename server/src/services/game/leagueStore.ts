@@ -13,6 +13,7 @@ import {
   type LeagueKey,
 } from '../../db/leagueRepository.js';
 import { indexLeague } from '../../db/teamIndexRepository.js';
+import { refreshTeamLinkNames } from '../../db/teamLinkRepository.js';
 import { ApplicationError } from '../../domain/errors.js';
 import type { FeedEvent } from '../../domain/feedEvents.js';
 import {
@@ -90,6 +91,7 @@ export function createLeagueStore({ database, clock }: IngestionContext, cache: 
     const stored = { ...read, snapshot: { ...content, version } };
     await saveLeague(transaction, stored);
     await indexLeague(transaction, key.season, content.league);
+    await refreshTeamLinkNames(transaction, key);
     const events = previous ? detectLeagueEvents(previous.snapshot, content) : [];
     await raiseEvents(transaction, season, key, events);
     return stored;

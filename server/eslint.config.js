@@ -40,6 +40,10 @@ export default defineConfig(
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
+  {
+    files: ['public/**/*.js'],
+    languageOptions: { globals: { document: 'readonly', fetch: 'readonly' } },
+  },
   { files: ['src/**'], rules: { 'no-console': 'error' } },
   forbidImports('src', []),
   forbidImports('src/http', ['modules', 'jobs', ...ADAPTERS]),

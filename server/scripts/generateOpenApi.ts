@@ -17,6 +17,7 @@ const SECURITY_BY_CREDENTIAL: Record<RouteContract['credential'], SecurityRequir
   none: [],
   optionalDevice: [{}, ...DEVICE_SECURITY],
   device: DEVICE_SECURITY,
+  session: [{ session: [] }],
 };
 
 function toJsonContent(schema: z.ZodType) {

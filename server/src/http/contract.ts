@@ -7,8 +7,8 @@ export interface RouteContract {
   method: 'get' | 'put' | 'post' | 'delete';
   /** OpenAPI syntax, for example `/players/{id}`. */
   path: string;
-  /** `device` requires X-Device-Secret and accepts a bearer session. */
-  credential: 'none' | 'optionalDevice' | 'device';
+  /** `device` requires X-Device-Secret and accepts a bearer token; `session` requires the token. */
+  credential: 'none' | 'optionalDevice' | 'device' | 'session';
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodObject;

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { crc32 } from 'node:zlib';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import { rateLimit } from 'express-rate-limit';
@@ -13,6 +14,7 @@ import { createErrorHandler, MAX_BODY_BYTES } from './errorHandler.js';
 import type { Route } from './route.js';
 
 const HEALTH_PATHS = [getLivenessContract.path, getReadinessContract.path];
+const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../public', import.meta.url));
 
 interface ExpressAppOptions {
   config: Config;
@@ -81,6 +83,7 @@ export function createExpressApp({
   for (const { contract, handler } of routes) {
     app[contract.method](contract.path.replace(/\{(\w+)\}/g, ':$1'), handler);
   }
+  app.use(express.static(PUBLIC_DIRECTORY));
   app.use(request => {
     throw new ApplicationError('routeNotFound', `No route for ${request.method} ${request.path}`);
   });

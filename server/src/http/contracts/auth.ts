@@ -54,6 +54,6 @@ export const deleteAccountContract = {
   summary: 'Delete the account and sign out its devices, which keep their copies',
   method: 'delete',
   path: '/account',
-  credential: 'device',
+  credential: 'session',
   response: acknowledgementSchema,
 } satisfies RouteContract;

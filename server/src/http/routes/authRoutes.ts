@@ -74,9 +74,7 @@ export function createAuthRoutes({
       return { updatedAt: clock.now().toISOString() };
     }),
     createRoute(deleteAccountContract, async ({ request }) => {
-      const { deviceSecret, sessionToken } = readCredentials(request);
-      await deviceService.identifyDevice(deviceSecret);
-      await accountService.deleteAccount(sessionToken);
+      await accountService.deleteAccount(readCredentials(request).sessionToken);
       return { updatedAt: clock.now().toISOString() };
     }),
   ];

@@ -92,6 +92,15 @@ describe('DELETE /account', () => {
     expect(await listLinkedEntryIds(other.device)).toEqual([entryId]);
   });
 
+  it('accepts a session that has no device', async () => {
+    const { session } = await registerSignedInDevice();
+    const browserSession = await signIn(server, server.api, session.email);
+
+    await browserSession.call(deleteAccountContract);
+
+    expect(await server.infrastructure.database.$count(accounts)).toBe(0);
+  });
+
   it('requires the session token', async () => {
     const { device } = await registerSignedInDevice();
 

@@ -106,9 +106,11 @@ export function detectLeagueEvents(previous: LeagueContent, content: LeagueConte
   if (gameweek > (previous.processedWaiverGameweek ?? previous.standingsGameweek ?? 0)) {
     events.push({ type: 'leagueWaiversRead', leagueId, gameweek });
   }
-  // The first squads, after the draft or a failed first read, are a baseline.
-  const hadSquads = previous.ownership.ownerByPlayerId.size > 0;
-  const changes = hadSquads ? listOwnershipChanges(previous.ownership, content.ownership) : [];
+  // The first squads are a baseline, and their release for a mid-season draft drops nobody.
+  const hasSquads = [previous, content].every(
+    ({ ownership }) => ownership.ownerByPlayerId.size > 0,
+  );
+  const changes = hasSquads ? listOwnershipChanges(previous.ownership, content.ownership) : [];
   if (changes.length > 0) {
     events.push({ type: 'ownershipChanged', leagueId, changes });
   }

@@ -1,9 +1,7 @@
 import { selectFeaturedPicks } from '../forecast/featuredPicks.js';
 import type { Forecast } from '../forecast/forecast.js';
 import type { LeagueEntry, LeagueWithTransactions } from '../league.js';
-import { getLeagueCalendar } from '../matchup/leagueCalendar.js';
 import { indexWaiverGains } from '../matchup/waiverGains.js';
-import type { GameStatus } from '../season.js';
 
 /** The part of a player's row that depends on the league. */
 interface MarketStatus {
@@ -23,15 +21,11 @@ export const EMPTY_MARKET: LeagueMarket = {
 };
 
 export function buildLeagueMarket(
-  { league, ownership, transactions }: LeagueWithTransactions,
-  status: GameStatus,
+  { league, ownership, transactions, processedWaiverGameweek }: LeagueWithTransactions,
   forecast: Forecast,
 ): LeagueMarket {
   const featuredReasons = selectFeaturedPicks(forecast, ownership);
-  const waiverGains = indexWaiverGains(
-    transactions,
-    getLeagueCalendar(league, status).defaultGameweek,
-  );
+  const waiverGains = indexWaiverGains(transactions, processedWaiverGameweek ?? 0);
   const entryById = new Map<number | undefined, LeagueEntry>(
     league.entries.map(entry => [entry.entryId, entry]),
   );

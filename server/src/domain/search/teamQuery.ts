@@ -2,9 +2,9 @@ import { ApplicationError } from '../errors.js';
 import { toAlphanumericKey, toSearchKey } from './searchKey.js';
 
 const MIN_NAME_LENGTH = 3;
-const BARE_ID_PATTERN = /^#?0*([1-9]\d{0,8})$/;
-const ENTRY_LINK_PATTERN = /\/entry\/([1-9]\d{0,8})\b/i;
-const LEAGUE_LINK_PATTERN = /\/leagues?\/([1-9]\d{0,8})\b/i;
+const BARE_ID_PATTERN = /^#?\s*0*([1-9]\d{0,8})$/;
+const ENTRY_LINK_PATTERN = /(?:^|\/)entry\/([1-9]\d{0,8})\b/i;
+const LEAGUE_LINK_PATTERN = /(?:^league|\/leagues?|\/draft)\/([1-9]\d{0,8})\b/i;
 /** The classic game numbers its teams separately, so its links would resolve to strangers. */
 const CLASSIC_GAME_LINK_PATTERN = /fantasy\.premierleague\.com/i;
 
@@ -20,6 +20,15 @@ export interface TeamQuery {
   entryId?: number;
   leagueId?: number;
   name?: NameQuery;
+}
+
+/** Undoes what pasting adds: invisible characters, spaces around slashes and a redirect's encoding. */
+function normalizeReference(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s*(?:\/|%2F)\s*/gi, '/')
+    .trim();
 }
 
 function extractId(text: string, pattern: RegExp): number | undefined {
@@ -41,12 +50,13 @@ export function parseTeamQuery(input: string): TeamQuery {
   if (CLASSIC_GAME_LINK_PATTERN.test(text)) {
     return {};
   }
-  const entryId = extractId(text, ENTRY_LINK_PATTERN);
-  const leagueId = extractId(text, LEAGUE_LINK_PATTERN);
+  const reference = normalizeReference(text);
+  const entryId = extractId(reference, ENTRY_LINK_PATTERN);
+  const leagueId = extractId(reference, LEAGUE_LINK_PATTERN);
   if (entryId ?? leagueId) {
     return { entryId, leagueId };
   }
-  const bareId = extractId(text, BARE_ID_PATTERN);
+  const bareId = extractId(reference, BARE_ID_PATTERN);
   const name = parseName(text);
   if (!bareId && !name) {
     throw new ApplicationError(

@@ -79,6 +79,14 @@ function mapStanding(
   };
 }
 
+/** A league that awaits a mid-season draft keeps the season that it has played. */
+function hasCompletedDraft(league: FeedLeagueDetails['league']): boolean {
+  return (
+    league.transaction_mode !== 'not-drafted' ||
+    league.drafts.some(draft => draft.draft_completed !== null)
+  );
+}
+
 /** Returns null for a mock draft, which is never scored. */
 export function mapLeague(details: FeedLeagueDetails): League | null {
   const { league, league_entries: entries, matches, standings } = details;
@@ -91,7 +99,7 @@ export function mapLeague(details: FeedLeagueDetails): League | null {
     id: league.id,
     name: league.name,
     scoring,
-    hasDrafted: league.transaction_mode !== 'not-drafted',
+    hasDrafted: hasCompletedDraft(league),
     firstGameweek: league.start_event,
     lastGameweek: league.stop_event,
     entries: entries.flatMap(entry => mapEntry(entry) ?? []),

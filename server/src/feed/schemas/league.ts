@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idSchema, optionalIntegerSchema, optionalTextSchema, textSchema } from './common.js';
+import {
+  idSchema,
+  optionalInstantSchema,
+  optionalIntegerSchema,
+  optionalTextSchema,
+  textSchema,
+} from './common.js';
 
 const leagueEntrySchema = z.object({
   id: idSchema,
@@ -39,6 +45,7 @@ export const leagueDetailsSchema = z.object({
     name: textSchema,
     scoring: z.string(),
     transaction_mode: optionalTextSchema,
+    drafts: z.array(z.object({ draft_completed: optionalInstantSchema })).catch([]),
     start_event: idSchema,
     stop_event: idSchema,
   }),

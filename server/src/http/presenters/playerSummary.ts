@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { getOpponentClubId } from '../../domain/fixtureClubs.js';
 import { findPerformance } from '../../domain/scoring/gameweekProgress.js';
 import type { PlayerProgress } from '../../domain/scoring/scoredLineup.js';
 import type { Player, SeasonSnapshot, StatLine } from '../../domain/season.js';
@@ -45,7 +46,7 @@ export function presentPlayerFixtures(
     const statLines = findPerformance(stats, fixture.id)?.statLines ?? [];
     return {
       fixtureId: fixture.id,
-      opponentShortName: getClubShortName(season, isHome ? fixture.awayClubId : fixture.homeClubId),
+      opponentShortName: getClubShortName(season, getOpponentClubId(fixture, stats.clubId)),
       isHome,
       kickoffAt: fixture.kickoffAt,
       state: fixture.state,

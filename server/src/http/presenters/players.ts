@@ -1,4 +1,5 @@
 import { pick, round, sortBy } from 'es-toolkit';
+import { getOpponentClubId } from '../../domain/fixtureClubs.js';
 import type { PlayerListing } from '../../domain/players/playerCatalog.js';
 import { createGameweekProgress } from '../../domain/scoring/gameweekProgress.js';
 import type { Fixture, GameweekStats, SeasonSnapshot } from '../../domain/season.js';
@@ -23,7 +24,7 @@ function presentUpcomingFixture(snapshot: SeasonSnapshot, clubId: number, fixtur
   const isHome = fixture.homeClubId === clubId;
   return {
     fixtureId: fixture.id,
-    opponentShortName: getClubShortName(snapshot, isHome ? fixture.awayClubId : fixture.homeClubId),
+    opponentShortName: getClubShortName(snapshot, getOpponentClubId(fixture, clubId)),
     isHome,
     kickoffAt: fixture.kickoffAt,
     difficulty: isHome ? fixture.homeDifficulty : fixture.awayDifficulty,

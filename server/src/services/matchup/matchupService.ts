@@ -57,7 +57,7 @@ export function createMatchupService({ seasonReader, leagueReader }: MatchupServ
   async function prepareMatchup(request: MatchupRequest): Promise<VersionedQuery<MatchupReport>> {
     const { snapshot: season, updatedAt } = await seasonReader.getSeason(request.season);
     const leagueSnapshot = await leagueReader.getLeagueByEntry(request.entryId);
-    const calendar = getLeagueCalendar(leagueSnapshot.league, season.status);
+    const calendar = getLeagueCalendar(leagueSnapshot.league, season);
     const { firstGameweek, defaultGameweek, latestGameweek } = calendar;
     const gameweek = request.gameweek ?? defaultGameweek;
     const deadlineAt = season.gameweeks.get(gameweek)?.deadlineAt;

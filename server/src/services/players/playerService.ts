@@ -1,7 +1,7 @@
+import { compact } from 'es-toolkit';
 import { ApplicationError } from '../../domain/errors.js';
 import { suggestWaivers, type WaiverSuggestion } from '../../domain/forecast/waiverSuggestions.js';
 import type { LeagueSnapshot } from '../../domain/league.js';
-import { getLeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
 import {
   buildLeagueMarket,
   EMPTY_MARKET,
@@ -71,9 +71,9 @@ export function createPlayerService(seasonReader: SeasonReader, leagueReader: Le
     { snapshot, updatedAt }: SeasonState,
     leagueSnapshot: LeagueSnapshot,
   ): Promise<MarketContext> {
-    const { defaultGameweek } = getLeagueCalendar(leagueSnapshot.league, snapshot.status);
-    const league = await leagueReader.attachTransactions(leagueSnapshot, [defaultGameweek]);
-    const market = buildLeagueMarket(league, snapshot.status, getForecast(snapshot));
+    const gameweeks = compact([leagueSnapshot.processedWaiverGameweek]);
+    const league = await leagueReader.attachTransactions(leagueSnapshot, gameweeks);
+    const market = buildLeagueMarket(league, getForecast(snapshot));
     return { snapshot, updatedAt, market };
   }
 

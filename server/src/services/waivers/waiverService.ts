@@ -26,10 +26,7 @@ export function createWaiverService(seasonReader: SeasonReader, leagueReader: Le
     async prepareRound(query: WaiverRoundQuery): Promise<VersionedQuery<WaiverRoundResult>> {
       const { snapshot, updatedAt } = await seasonReader.getSeason(query.season);
       const leagueSnapshot = await leagueReader.getLeague(query.leagueId);
-      const defaultGameweek = getLeagueCalendar(
-        leagueSnapshot.league,
-        snapshot.status,
-      ).latestGameweek;
+      const defaultGameweek = getLeagueCalendar(leagueSnapshot.league, snapshot).latestGameweek;
       const gameweekId = query.gameweek ?? defaultGameweek;
       const gameweek = snapshot.gameweeks.get(gameweekId);
       if (!gameweek) {

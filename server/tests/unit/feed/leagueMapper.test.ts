@@ -88,6 +88,20 @@ describe('mapLeague', () => {
     expect(league?.entries[0]?.teamName).toBe('Top Bins 🔥');
   });
 
+  it.each([
+    { name: 'its first draft', completionTimes: [null], expected: false },
+    {
+      name: 'a mid-season draft',
+      completionTimes: ['2026-08-17T18:42:42.455554Z', null],
+      expected: true,
+    },
+  ])('has hasDrafted $expected while the league awaits $name', ({ completionTimes, expected }) => {
+    const drafts = completionTimes.map(time => ({ draft_completed: time }));
+    const league = { ...buildLeagueDetailsBody().league, transaction_mode: 'not-drafted', drafts };
+
+    expect(mapBody({ league })?.hasDrafted).toBe(expected);
+  });
+
   it('returns null for a mock draft', () => {
     expect(mapBody({ scoring: 'm' })).toBeNull();
   });

@@ -150,6 +150,10 @@ describe('detectLeagueEvents', () => {
     expect(detectLeagueEvents({ ...previous, ownership: buildOwnership() }, previous)).toEqual([]);
   });
 
+  it('reports nothing when a mid-season draft releases every squad', () => {
+    expect(detectLeagueEvents(previous, { ...previous, ownership: buildOwnership() })).toEqual([]);
+  });
+
   it('reports a new waiver round', () => {
     const events = detectLeagueEvents(previous, { ...previous, processedWaiverGameweek: 2 });
 

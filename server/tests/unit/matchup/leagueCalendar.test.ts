@@ -3,13 +3,17 @@ import type { League } from '../../../src/domain/league.js';
 import { getLeagueCalendar } from '../../../src/domain/matchup/leagueCalendar.js';
 import type { GameStatus } from '../../../src/domain/season.js';
 import { buildLeague } from '../../support/leagueBuilders.js';
-import { buildSeasonSnapshot } from '../../support/seasonBuilders.js';
+import {
+  buildFixture,
+  buildGameweekStats,
+  buildSeasonSnapshot,
+} from '../../support/seasonBuilders.js';
 
 const GAMEWEEK_5 = { currentGameweek: 5, nextGameweek: 6 };
 const GAMEWEEK_38 = { currentGameweek: 38, nextGameweek: null };
 
 function buildCalendar(status: Partial<GameStatus>, league: Partial<League> = {}) {
-  return getLeagueCalendar(buildLeague(league), buildSeasonSnapshot({ status }).status);
+  return getLeagueCalendar(buildLeague(league), buildSeasonSnapshot({ status }));
 }
 
 describe('getLeagueCalendar', () => {
@@ -51,6 +55,21 @@ describe('getLeagueCalendar', () => {
 
     expect(calendar.defaultGameweek).toBe(6);
   });
+
+  it.each([
+    { state: 'live', expectedGameweek: 5 },
+    { state: 'finished', expectedGameweek: 6 },
+  ] as const)(
+    'defaults to gameweek $expectedGameweek when waivers precede settlement and the last fixture is $state',
+    ({ state, expectedGameweek }) => {
+      const season = buildSeasonSnapshot({
+        status: { ...GAMEWEEK_5, waiverPhase: 'processed' },
+        gameweekStats: [buildGameweekStats({ gameweek: 5, fixtures: [buildFixture({ state })] })],
+      });
+
+      expect(getLeagueCalendar(buildLeague(), season).defaultGameweek).toBe(expectedGameweek);
+    },
+  );
 
   it('is in season during the last gameweek, which has no next one', () => {
     const calendar = buildCalendar(GAMEWEEK_38);

@@ -13,14 +13,8 @@ const PLAYER_ID = 7;
 
 /** The player's status after the waivers for gameweek 2 have been processed. */
 function getStatus(league: Partial<LeagueWithTransactions>) {
-  const season = buildSeasonSnapshot({
-    status: { isCurrentGameweekFinished: true, waiverPhase: 'processed' },
-  });
-  return buildLeagueMarket(
-    buildLeagueSnapshot(league),
-    season.status,
-    getForecast(season),
-  ).getStatus(PLAYER_ID);
+  const snapshot = buildLeagueSnapshot({ processedWaiverGameweek: 2, ...league });
+  return buildLeagueMarket(snapshot, getForecast(buildSeasonSnapshot())).getStatus(PLAYER_ID);
 }
 
 describe('buildLeagueMarket', () => {

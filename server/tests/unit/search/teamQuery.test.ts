@@ -22,6 +22,16 @@ describe('parseTeamQuery', () => {
     [' draft.premierleague.com/api/entry/48932/public?x=1 ', { entryId: 48932 }],
     ['My team: HTTPS://DRAFT.PREMIERLEAGUE.COM/ENTRY/48932', { entryId: 48932 }],
     ['https://draft.premierleague.com/api/league/6821/details', { leagueId: 6821 }],
+    ['entry/48932/event/16', { entryId: 48932 }],
+    ['draft.premierleague.com/ entry / 48932 /event/16', { entryId: 48932 }],
+    ['draft.premierleague.com/entry/\u200b48932/history#top', { entryId: 48932 }],
+    [
+      'https://l.example/?u=https%3A%2F%2Fdraft.premierleague.com%2Fentry%2F48932',
+      { entryId: 48932 },
+    ],
+    ['draft.premierleague.com/league/6821?utm_source=share', { leagueId: 6821 }],
+    ['draft.premierleague.com/api/draft/league/6821/transactions', { leagueId: 6821 }],
+    ['draft.premierleague.com/api/draft/6821/choices', { leagueId: 6821 }],
     ['#42', { entryId: 42, leagueId: 42, name: { words: ['42'], requiredSymbols: [] } }],
     ['7', { entryId: 7, leagueId: 7 }],
   ])('reads %s', (input, expectedQuery) => {

@@ -1,19 +1,43 @@
 import { getTableName } from 'drizzle-orm';
-import pg from 'pg';
-import { accounts, sessions } from '../src/db/schema/accounts.js';
-import { devices } from '../src/db/schema/devices.js';
-import { profiles, teamLinks, watchItems } from '../src/db/schema/profiles.js';
+import type pg from 'pg';
+import { signInCodes } from '../src/db/schema/accounts.js';
+import { alertLog } from '../src/db/schema/alertLog.js';
+import { leagues, leagueSyncs, lineups } from '../src/db/schema/leagues.js';
+import { liveCards } from '../src/db/schema/liveCards.js';
+import { reminderRuns } from '../src/db/schema/reminders.js';
+import {
+  feedEvents,
+  feedRequestGrants,
+  gameweekStats,
+  liveObservations,
+  seasons,
+} from '../src/db/schema/seasons.js';
+import { deviceSockets } from '../src/db/schema/devices.js';
+import { teamIndex, teamIndexCursors } from '../src/db/schema/teamIndex.js';
 
-const USER_TABLES = [accounts, sessions, devices, profiles, teamLinks, watchItems];
+/** Listed explicitly, so that a DATABASE_URL meant for another project loses none of its tables. */
+const GAME_TABLES = [
+  alertLog,
+  deviceSockets,
+  feedEvents,
+  feedRequestGrants,
+  gameweekStats,
+  leagues,
+  leagueSyncs,
+  lineups,
+  liveCards,
+  liveObservations,
+  reminderRuns,
+  seasons,
+  signInCodes,
+  teamIndex,
+  teamIndexCursors,
+];
 
 /**
- * Empties every table except the users' own. Each dev start rewinds the clock or changes the feed,
- * so stored scores would make the feed look stale and logged alerts would suppress new ones.
+ * Empties the tables that depend on the feed or the clock. Each dev start rewinds the clock or changes
+ * the feed, so stored scores would make the feed look stale and logged alerts would suppress new ones.
  */
 export async function resetGameData(pool: pg.Pool): Promise<void> {
-  const { rows } = await pool.query<{ tablename: string }>(
-    "select tablename from pg_tables where schemaname = 'public' and tablename <> all($1)",
-    [USER_TABLES.map(getTableName)],
-  );
-  await pool.query(`truncate ${rows.map(row => pg.escapeIdentifier(row.tablename)).join(', ')}`);
+  await pool.query(`truncate ${GAME_TABLES.map(getTableName).join(', ')}`);
 }

@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { startDevServer } from '../../../dev/devServer.js';
 import { DEMO_ENTRY_ID } from '../../../dev/simulator/leagues/leagueCatalog.js';
@@ -86,5 +87,16 @@ describe('dev server', () => {
 
     const { teamLinks } = await device.call(listTeamLinksContract);
     expect(teamLinks).toMatchObject([{ entryId: DEMO_ENTRY_ID, isExpired: false }]);
+  });
+
+  it("keeps the rows of another project's table across a restart", async () => {
+    const client = new pg.Client(database.url);
+    await client.connect();
+    await client.query('create table invoices as select 1 as id');
+
+    await restartServer();
+
+    const { rowCount } = await client.query('select from invoices').finally(() => client.end());
+    expect(rowCount).toBe(1);
   });
 });

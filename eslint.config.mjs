@@ -53,7 +53,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.config.js', 'tests/support/sydneyEnvironment.js'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { __dirname: 'readonly', process: 'readonly' },

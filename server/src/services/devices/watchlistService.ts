@@ -10,7 +10,7 @@ import {
   type WatchItem,
 } from '../../domain/devices/profile.js';
 import { ApplicationError } from '../../domain/errors.js';
-import type { LeagueSnapshot } from '../../domain/league.js';
+import type { LeagueWithTransactions } from '../../domain/league.js';
 import type { Player, SeasonSnapshot } from '../../domain/season.js';
 import type { LeagueReader, SeasonReader } from '../game/gameReader.js';
 import { changeProfile } from './profileChanges.js';
@@ -32,7 +32,7 @@ export interface WatchedPlayer {
   item: WatchItem;
   player: Player;
   season: SeasonSnapshot;
-  leagueSnapshot: LeagueSnapshot;
+  leagueSnapshot: LeagueWithTransactions;
 }
 
 export type WatchlistService = ReturnType<typeof createWatchlistService>;
@@ -49,7 +49,10 @@ export function createWatchlistService({
     if (item.season !== season.season || !player) {
       return undefined;
     }
-    return { item, player, season, leagueSnapshot: await leagueReader.getLeague(item.leagueId) };
+    const league = await leagueReader.getLeague(item.leagueId);
+    const gameweeks = compact([league.processedWaiverGameweek]);
+    const leagueSnapshot = await leagueReader.attachTransactions(league, gameweeks);
+    return { item, player, season, leagueSnapshot };
   }
 
   /** Omits the items of earlier seasons, whose ids now denote other players. */

@@ -1,6 +1,8 @@
+import { invariant } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { ENTRY_IDS, LEAGUE_IDS } from '../../../dev/simulator/leagues/leagueCatalog.js';
 import { MAX_WATCH_ITEM_COUNT } from '../../../src/domain/devices/profile.js';
+import { getMatchupContract } from '../../../src/http/contracts/matchup.js';
 import { removeTeamLinkContract } from '../../../src/http/contracts/teamLinks.js';
 import {
   addWatchItemContract,
@@ -40,6 +42,19 @@ describe('POST /watchlist', () => {
     expect(items).toMatchObject([
       { ...target, lastOwnerEntryId: entryId, ownerTeamName: 'Net Six and Chill' },
     ]);
+  });
+
+  it('marks a player whom his owner won in the latest waivers', async () => {
+    const device = await registerDeviceWithTeams(server.api, [entryId]);
+    const { team } = await server.api.call(getMatchupContract, { params: { entryId } });
+    const wonPlayer = team.players.find(player => player.viaWaiver);
+    invariant(wonPlayer, `Entry ${entryId} won no player in the latest waivers`);
+
+    const { items } = await device.call(addWatchItemContract, {
+      body: { leagueId, playerId: wonPlayer.id },
+    });
+
+    expect(items).toMatchObject([{ player: { viaWaiver: true } }]);
   });
 
   it('lists a player once when he is added twice', async () => {

@@ -47,6 +47,7 @@ function toLoggedAlert(row: StoredAlert): LoggedAlert {
     title: row.title,
     body: row.body,
     playerIds: row.playerIds,
+    isAboutOpponent: row.isAboutOpponent,
     link: row.link,
     isSilent: row.isSilent,
     wasPushed: row.wasPushed,
@@ -70,11 +71,11 @@ export async function insertAlerts(
   }));
   const { rowCount } = await database.execute(sql`
     insert into alert_log (device_id, dedupe_key, kind, title, body, player_ids, link, is_silent,
-      priority, expires_at, created_at, next_attempt_at)
+      is_about_opponent, priority, expires_at, created_at, next_attempt_at)
     select alert.*, ${createdAt}, case when not "isSilent" then ${createdAt}::timestamptz end
     from json_to_recordset(${JSON.stringify(rows)}) as alert("deviceId" uuid, "dedupeKey" text,
       kind text, title text, body text, "playerIds" integer[], link text, "isSilent" boolean,
-      priority smallint, "expiresAt" timestamptz)
+      "isAboutOpponent" boolean, priority smallint, "expiresAt" timestamptz)
     on conflict do nothing`);
   return rowCount ?? 0;
 }
@@ -114,7 +115,8 @@ export async function claimDueAlerts(
     select device_id as "deviceId", attempt_count as "attemptCount",
       json_build_object('id', id, 'kind', kind, 'dedupeKey', dedupe_key, 'title', title,
         'body', body, 'playerIds', player_ids, 'link', link, 'isSilent', is_silent,
-        'wasPushed', was_pushed, 'createdAt', created_at, 'expiresAt', expires_at) as alert,
+        'isAboutOpponent', is_about_opponent, 'wasPushed', was_pushed,
+        'createdAt', created_at, 'expiresAt', expires_at) as alert,
       (select json_build_object('platform', platform, 'pushEnvironment', push_environment,
           'pushToken', case when not is_push_token_disabled then push_token end)
         from devices where devices.id = device_id) as device

@@ -16,6 +16,7 @@ export function buildAddressedAlert(
       title: 'Goal! Okafor',
       body: 'You lead 41–38.',
       playerIds: [7],
+      isAboutOpponent: false,
       link: 'draftside://team/101/matchup',
       expiresAt: '2099-01-01T00:00:00.000Z',
       ...content,

@@ -28,6 +28,7 @@ export const alertLog = pgTable(
     title: text().notNull(),
     body: text().notNull(),
     playerIds: integer().array().notNull(),
+    isAboutOpponent: boolean().notNull().default(false),
     link: text().notNull(),
     isSilent: boolean().notNull(),
     wasPushed: boolean().notNull().default(false),

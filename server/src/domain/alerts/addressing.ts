@@ -82,6 +82,7 @@ export function addressAlerts(
         title: alert.title,
         body: formatBody(candidate),
         playerIds: alert.playerIds,
+        isAboutOpponent: alert.isAboutOpponent === true,
         link: alert.link,
         expiresAt: formatExpiry(alert.kind),
       },

@@ -51,6 +51,7 @@ export interface AlertContent {
   body: string;
   /** The main player first. */
   playerIds: number[];
+  isAboutOpponent: boolean;
   /** A draftside:// URL. */
   link: string;
   /** Delivery is not attempted after this instant. */

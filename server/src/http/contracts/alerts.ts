@@ -14,6 +14,7 @@ export const alertSchema = z
     title: z.string(),
     body: z.string(),
     playerIds: z.array(z.int()),
+    isAboutOpponent: z.boolean().meta({ description: "The points are the opponent's." }),
     link: z.string(),
     isSilent: z
       .boolean()

@@ -49,6 +49,12 @@ describe('a goal', () => {
     expect(alert?.body).toContain([team.score, opponent?.score].join('–'));
   });
 
+  it("is marked when it is the opponent's", async () => {
+    await scoreGoal(server.feed.getOpponentEntryId(DEMO_ENTRY_ID));
+
+    expect(await listAlerts(device, 'goal')).toMatchObject([{ isAboutOpponent: true }]);
+  });
+
   it("is one alert, from the scorer's side, on a device that follows both teams", async () => {
     const opponentEntryId = server.feed.getOpponentEntryId(DEMO_ENTRY_ID);
     const twoTeamDevice = await followTeams(server, [opponentEntryId, DEMO_ENTRY_ID]);

@@ -13,7 +13,7 @@ import { useOpenLink } from '@ui/shared/navigation/useOpenLink';
 import type { Tone } from '@ui/shared/theme/palette';
 import { CATEGORY_GLYPHS } from './categoryGlyphs';
 
-/** The other kinds use their category's glyph in the primary tone. */
+/** The other kinds use their category's glyph in the tone of the side that scored. */
 const TILE_BY_KIND: Partial<Record<AlertKind, { name?: GlyphName; tone?: Tone }>> = {
   assist: { name: 'shoe-cleat' },
   cleanSheet: { name: 'shield-check' },
@@ -39,7 +39,11 @@ export function AlertRow({ alert }: { alert: Alert }) {
       onPress={() => openLink(alert.link)}
       style={styles.topAligned}
     >
-      <GlyphTile name={CATEGORY_GLYPHS[alert.category]} {...TILE_BY_KIND[alert.kind]} />
+      <GlyphTile
+        name={CATEGORY_GLYPHS[alert.category]}
+        tone={alert.isAboutOpponent ? 'opponent' : 'primary'}
+        {...TILE_BY_KIND[alert.kind]}
+      />
       <View style={styles.flexible}>
         <Inline gap="xs" style={styles.topAligned}>
           <Typography variant="label" style={styles.flexible}>

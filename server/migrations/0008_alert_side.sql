@@ -1,0 +1,1 @@
+ALTER TABLE "alert_log" ADD COLUMN "is_about_opponent" boolean DEFAULT false NOT NULL;

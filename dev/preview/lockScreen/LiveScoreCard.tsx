@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { LiveCard } from '@domain/liveCard';
+import { Glyph } from '@ui/shared/components/display/Glyph';
 import { OutlinedPill } from '@ui/shared/components/display/OutlinedPill';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { WinChanceBar } from '@ui/shared/components/football/WinChanceBar';
@@ -33,7 +34,11 @@ export function LiveScoreCard({ card }: { card: LiveCard }) {
         </Typography>
         {isEnded && <OutlinedPill tone="neutral" label="FT" />}
         {!isEnded && minute !== null && (
-          <OutlinedPill hasLiveDot tone="primary" label={`${minute}'`} />
+          <OutlinedPill
+            leading={<Glyph name="circle" size={9} color="primary" />}
+            tone="primary"
+            label={`${minute}'`}
+          />
         )}
         <Typography variant="labelSmall" align="right" numberOfLines={1} style={styles.name}>
           {opponentName ?? 'Gameweek rank'}

@@ -12,7 +12,7 @@ import { MatchupScreen } from '@ui/features/matchup/screens/MatchupScreen';
 import { WaiversScreen } from '@ui/features/waivers/screens/WaiversScreen';
 import { Glyph, type GlyphName } from '@ui/shared/components/display/Glyph';
 import type { TabRoutes } from '@ui/shared/navigation/routes';
-import { TAB_BAR_HEIGHT, TEXT_STYLES } from '@ui/shared/theme/tokens';
+import { SPACING, TAB_BAR_HEIGHT, TEXT_STYLES } from '@ui/shared/theme/tokens';
 import { usePalette } from '@ui/shared/theme/usePalette';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -47,7 +47,7 @@ export function AppTabs() {
       tabBarInactiveTintColor: palette.textSecondary,
       tabBarLabelPosition: 'below-icon',
       tabBarLabelStyle: TEXT_STYLES.chip,
-      tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: SPACING.xs },
     };
   }
 

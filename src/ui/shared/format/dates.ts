@@ -1,8 +1,10 @@
 /** An ISO 8601 string or epoch milliseconds. Every formatter uses the device's time zone. */
 type Instant = string | number;
 
+export const SECOND_MS = 1000;
+
 const LOCALE = 'en-GB';
-const WEEKDAY_RANGE_MS = 6 * 24 * 60 * 60 * 1000;
+const WEEKDAY_RANGE_MS = 6 * 24 * 60 * 60 * SECOND_MS;
 
 /** "16:24" */
 export function formatClockTime(instant: Instant): string {
@@ -10,8 +12,18 @@ export function formatClockTime(instant: Instant): string {
 }
 
 /** "Sun" */
-export function formatWeekday(instant: Instant): string {
+function formatWeekday(instant: Instant): string {
   return new Date(instant).toLocaleDateString(LOCALE, { weekday: 'short' });
+}
+
+/** "10 Jan" */
+function formatDayOfMonth(instant: Instant): string {
+  return new Date(instant).toLocaleDateString(LOCALE, { day: 'numeric', month: 'short' });
+}
+
+/** "Sun 10 Jan" */
+export function formatDate(instant: Instant): string {
+  return `${formatWeekday(instant)} ${formatDayOfMonth(instant)}`;
 }
 
 /** "Sun 14:00" */
@@ -21,8 +33,7 @@ export function formatWeekdayTime(instant: Instant): string {
 
 /** "Sun 10 Jan, 14:00" */
 export function formatDateTime(instant: Instant): string {
-  const date = new Date(instant).toLocaleDateString(LOCALE, { day: 'numeric', month: 'short' });
-  return `${formatWeekday(instant)} ${date}, ${formatClockTime(instant)}`;
+  return `${formatDate(instant)}, ${formatClockTime(instant)}`;
 }
 
 /** The shortest format that is unambiguous at `currentTime`. */

@@ -2,16 +2,25 @@ import { t } from 'i18next';
 import type { PlayedGameweek, UpcomingFixture, UpcomingGameweek } from '@data/api/types';
 import { joinPhrases } from './text';
 
+type Opponent = Pick<UpcomingFixture, 'opponentShortName' | 'isHome'>;
+
+/** "H" or "A" */
+export function formatVenue({ isHome }: Opponent): string {
+  return t(isHome ? 'fixture.home' : 'fixture.away');
+}
+
+/** "FUL H" */
+export function formatOpponent(opponent: Opponent): string {
+  return `${opponent.opponentShortName} ${formatVenue(opponent)}`;
+}
+
 /** "FUL at home" */
-export function describeOpponent({
-  opponentShortName: opponent,
-  isHome,
-}: Pick<UpcomingFixture, 'opponentShortName' | 'isHome'>): string {
+export function describeOpponent({ opponentShortName: opponent, isHome }: Opponent): string {
   return t(isHome ? 'fixture.homeLabel' : 'fixture.awayLabel', { opponent });
 }
 
 /** "FUL at home, difficulty 2 of 5" */
-export function describeFixture(upcomingFixture: UpcomingFixture): string {
+function describeFixture(upcomingFixture: UpcomingFixture): string {
   const { difficulty } = upcomingFixture;
   const fixture = describeOpponent(upcomingFixture);
   return difficulty === null ? fixture : t('fixture.ratedLabel', { fixture, difficulty });

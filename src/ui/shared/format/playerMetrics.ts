@@ -1,10 +1,9 @@
 import { orderBy } from 'es-toolkit/array';
 import type { ListedPlayer, PlayerSort } from '@data/api/types';
 import { formatInteger } from './numbers';
+import { MISSING_VALUE } from './text';
 
 export type PlayerMetric = PlayerSort | 'cleanSheet';
-
-export const MISSING_VALUE = '–';
 
 function formatDecimal(value: number): string {
   return value.toFixed(1);

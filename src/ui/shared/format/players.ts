@@ -13,6 +13,11 @@ export function describePlayer(
   );
 }
 
+/** A flag describes the player today, so a past gameweek does not show it. */
+export function clearFlag<Player extends Pick<PlayerSummary, 'status'>>(player: Player): Player {
+  return { ...player, status: 'available' };
+}
+
 /** "2 goals" */
 export function describeStat({ stat, value }: Pick<StatLine, 'stat' | 'value'>): string {
   return t(`stats.${stat}`, { count: value });

@@ -2,6 +2,9 @@ import { extractInitials } from './text';
 
 it.each([
   ['net six and chill', 'NS'],
+  ['Nutmeg and Cinnamon', 'NC'],
+  ['The Goalpost Office', 'GO'],
+  ['The', 'T'],
   ['Gegenpressed', 'G'],
   ['⚽ Ødegaard’s XI', 'ØX'],
   ['🔥🔥🔥', '🔥'],

@@ -1,6 +1,6 @@
 export const TONES = ['primary', 'opponent', 'warning', 'danger', 'info', 'neutral'] as const;
 export type Tone = (typeof TONES)[number];
-export type ContentColor = Tone | 'text' | 'textSecondary' | 'onPrimary';
+export type ContentColor = Tone | 'text' | 'textSecondary' | 'onPrimary' | 'watched';
 
 export interface Palette extends Record<ContentColor, string> {
   isDark: boolean;
@@ -29,6 +29,7 @@ export const DARK_PALETTE: Palette = {
   danger: '#F87171',
   info: '#38BDF8',
   neutral: '#CBD5E1',
+  watched: '#FBBF24',
   tints: {
     primary: '#123D3B',
     opponent: '#343F5E',
@@ -55,6 +56,7 @@ export const LIGHT_PALETTE: Palette = {
   danger: '#B91C1C',
   info: '#0369A1',
   neutral: '#4B5563',
+  watched: '#D97F00',
   tints: {
     primary: '#D8F0E6',
     opponent: '#E6E7FC',
@@ -96,3 +98,8 @@ export const DIFFICULTY_COLORS = [
   { background: '#FDA4AF', text: '#4C0519' },
   { background: '#BE123C', text: '#FFFFFF' },
 ] as const;
+
+export function getDifficultyColors(difficulty: number | null, palette: Palette) {
+  const ratedColors = difficulty === null ? undefined : DIFFICULTY_COLORS[difficulty - 1];
+  return ratedColors ?? { background: palette.surfaceVariant, text: palette.text };
+}

@@ -5,7 +5,7 @@ export const GUTTER = SPACING.lg;
 export const RADII = { chip: 6, control: 12, card: 16, hero: 20, sheet: 24, pill: 999 } as const;
 export const TOUCH_TARGET_SIZE = 44;
 export const HEADER_HEIGHT = 56;
-export const TAB_BAR_HEIGHT = 56;
+export const TAB_BAR_HEIGHT = 60;
 export const DURATIONS_MS = { fast: 160, medium: 320, slow: 900 } as const;
 
 /** PostScript names, which are also the file names in assets/fonts. */

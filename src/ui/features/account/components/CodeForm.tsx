@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { RequestError } from '@data/api/requestError';
 import { SIGN_IN_CODE_LENGTH, extractCodeDigits } from '@domain/signInInput';
 import { Button } from '@ui/shared/components/controls/Button';
-import { TextField } from '@ui/shared/components/controls/TextField';
 import type { SentCode } from '../hooks/useSignInFlow';
 import { AccountErrorNotice } from './AccountErrorNotice';
+import { CodeField } from './CodeField';
 import { FormIntroduction } from './FormIntroduction';
 import { ResendControl } from './ResendControl';
 
@@ -31,9 +31,12 @@ export function CodeForm({
   const [code, setCode] = useState('');
   const isComplete = code.length === SIGN_IN_CODE_LENGTH;
   const isCodeRejected = error?.code === 'codeNotValid';
+  const hasRejectedCode = isCodeRejected && isComplete;
 
   function changeCode(text: string) {
-    const digits = extractCodeDigits(text);
+    // Input that follows a rejected code replaces it.
+    const isNewAttempt = hasRejectedCode && text.startsWith(code);
+    const digits = extractCodeDigits(isNewAttempt ? text.slice(code.length) : text);
     setCode(digits);
     if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) {
       onSubmit(digits);
@@ -43,16 +46,14 @@ export function CodeForm({
   return (
     <>
       <FormIntroduction
+        glyph="email-check-outline"
         title={t('code.title')}
         message={t('code.message', { email: sentCode.email })}
       />
-      <TextField
-        autoFocus
+      <CodeField
         label={t('code.label')}
         value={code}
-        errorMessage={isCodeRejected && isComplete ? t('code.invalid') : undefined}
-        inputMode="numeric"
-        autoComplete="one-time-code"
+        errorMessage={hasRejectedCode ? t('code.invalid') : undefined}
         onChangeText={changeCode}
       />
       {error && !isCodeRejected && <AccountErrorNotice error={error} />}

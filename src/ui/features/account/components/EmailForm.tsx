@@ -29,7 +29,11 @@ export function EmailForm({ text, error, isPending, onChangeText, onSubmit }: Em
 
   return (
     <>
-      <FormIntroduction title={t('email.title')} message={t('email.message')} />
+      <FormIntroduction
+        glyph="cloud-sync-outline"
+        title={t('email.title')}
+        message={t('email.message')}
+      />
       <TextField
         autoFocus
         label={t('email.label')}

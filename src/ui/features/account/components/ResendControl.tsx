@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@ui/shared/components/controls/Button';
 import { Typography } from '@ui/shared/components/display/Typography';
+import { SECOND_MS } from '@ui/shared/format/dates';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import { TOUCH_TARGET_SIZE } from '@ui/shared/theme/tokens';
-
-const SECOND_MS = 1000;
 
 interface ResendControlProps {
   resendAt: number;

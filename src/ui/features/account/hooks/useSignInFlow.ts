@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { SECOND_MS } from '@ui/shared/format/dates';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
 
 const RATE_LIMIT_COOLDOWN_SECONDS = 60;
@@ -15,7 +16,7 @@ export function useSignInFlow(onSignedIn: (email: string) => void) {
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
 
   function openCodeStep(email: string, resendAfterSeconds: number) {
-    setSentCode({ email, resendAt: services.getCurrentTime() + resendAfterSeconds * 1000 });
+    setSentCode({ email, resendAt: services.getCurrentTime() + resendAfterSeconds * SECOND_MS });
   }
 
   const codeRequest = useMutation({

@@ -83,6 +83,16 @@ describe('code step', () => {
     expect(screen.getByText('Code not valid')).toBeOnTheScreen();
   });
 
+  it('starts a new code with the digit typed after a wrong one', async () => {
+    await openSignIn();
+    await requestCode();
+    await enterText(CODE_FIELD, '000000');
+
+    await enterText(CODE_FIELD, '0000004');
+
+    expect(screen.getByLabelText(CODE_FIELD)).toHaveDisplayValue('4');
+  });
+
   it('announces a wrong code to a screen reader', async () => {
     await openSignIn();
     await requestCode();

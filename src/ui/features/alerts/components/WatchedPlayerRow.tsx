@@ -14,11 +14,13 @@ interface WatchedPlayerRowProps {
 }
 
 export function WatchedPlayerRow({ item, onOpen, onRemove }: WatchedPlayerRowProps) {
-  const { t } = useTranslation('alerts');
+  const { t } = useTranslation(['alerts', 'player']);
   const { player, ownerTeamName, isLocked } = item;
-  const availability = isLocked ? t('watchlist.locked') : t('watchlist.freeAgent');
+  const availability = t(isLocked ? 'player:ownership.locked' : 'player:ownership.free');
   const ownership =
-    ownerTeamName === null ? availability : t('watchlist.owned', { teamName: ownerTeamName });
+    ownerTeamName === null
+      ? availability
+      : t('player:ownership.rival', { teamName: ownerTeamName });
 
   return (
     <ListRow

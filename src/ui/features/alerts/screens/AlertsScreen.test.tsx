@@ -99,7 +99,7 @@ describe('with permission denied', () => {
 describe('watchlist', () => {
   it.each([
     ['Free agent', {}],
-    ['Locked until the next waivers', { isLocked: true }],
+    ['Locked until waivers', { isLocked: true }],
     ['Owned by Kestrel Athletic', { ownerTeamName: 'Kestrel Athletic' }],
   ])('describes a player as %j', async (expected, overrides) => {
     await openAlertsTab({ watchItems: [buildWatchItem(overrides)] });

@@ -26,7 +26,7 @@ export function AlertsScreen({ accountSection }: { accountSection: ReactNode }) 
     <ScreenFrame>
       <TabHeader
         title={t('common:tabs.alerts')}
-        trailing={
+        actions={
           <GlyphButton
             glyph="history"
             aria-label={t('recent.title')}

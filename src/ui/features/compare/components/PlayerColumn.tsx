@@ -6,7 +6,6 @@ import { Touchable } from '@ui/shared/components/controls/Touchable';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
 import { PlayerBadges } from '@ui/shared/components/football/PlayerBadges';
-import { UpcomingChips } from '@ui/shared/components/football/UpcomingChips';
 import { Card } from '@ui/shared/components/layout/Card';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { describeOwnership } from '@ui/shared/format/ownership';
@@ -17,6 +16,7 @@ import { useOpenPlayer } from '@ui/shared/navigation/useOpenPlayer';
 import type { Tone } from '@ui/shared/theme/palette';
 import { SPACING } from '@ui/shared/theme/tokens';
 import { usePalette } from '@ui/shared/theme/usePalette';
+import { FixtureStrip } from './FixtureStrip';
 
 const UPCOMING_GAMEWEEK_COUNT = 3;
 
@@ -52,22 +52,18 @@ export function PlayerColumn({ player, tone, onSwap }: PlayerColumnProps) {
         <Typography variant="caption" color="textSecondary" align="center">
           {joinDetails(player.clubShortName, player.position)}
         </Typography>
-        <Typography variant="caption" color="neutral" align="center" numberOfLines={1}>
+        <Typography variant="caption" color="neutral" align="center" numberOfLines={2}>
           {ownership.label}
         </Typography>
       </Touchable>
-      <View style={styles.fixtures}>
-        <UpcomingChips
-          upcoming={player.upcoming.slice(0, UPCOMING_GAMEWEEK_COUNT)}
-          justify="center"
-        />
-      </View>
+      <FixtureStrip upcoming={player.upcoming.slice(0, UPCOMING_GAMEWEEK_COUNT)} />
       <Button
         variant="secondary"
         glyph="swap-horizontal"
         label={t('swap')}
         aria-label={t('swapLabel', { name: player.name })}
         onPress={onSwap}
+        style={styles.swap}
       />
     </Card>
   );
@@ -78,5 +74,5 @@ const styles = StyleSheet.create({
   accent: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
   identity: { alignItems: 'center' },
   name: { alignSelf: 'stretch', flexWrap: 'wrap' },
-  fixtures: { flexGrow: 1, marginHorizontal: -SPACING.xs },
+  swap: { marginTop: 'auto' },
 });

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isCompareComplete } from '@domain/compareSelection';
 import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
 import { MessageView } from '@ui/shared/components/feedback/MessageView';
 import { ResourceView } from '@ui/shared/components/feedback/ResourceView';
-import { SkeletonBlock } from '@ui/shared/components/feedback/Skeleton';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { ScreenFrame } from '@ui/shared/components/layout/ScreenFrame';
 import { ScrollBody } from '@ui/shared/components/layout/ScrollBody';
@@ -15,6 +14,7 @@ import { useCompareSelection } from '@ui/shared/hooks/useCompareSelection';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
 import { useResource } from '@ui/shared/hooks/useResource';
 import type { StackRouteProps } from '@ui/shared/navigation/routes';
+import { CompareSkeleton } from '../components/CompareSkeleton';
 import { MetricBars } from '../components/MetricBars';
 import { PlayerColumn } from '../components/PlayerColumn';
 import { PointsChartCard } from '../components/PointsChartCard';
@@ -105,23 +105,6 @@ function CompareSections({ players }: { players: PlayerPair }) {
   );
 }
 
-function CompareSkeleton() {
-  return (
-    <>
-      <Inline>
-        {SIDES.map(side => (
-          <View key={side} style={styles.skeletonColumn}>
-            <SkeletonBlock height={224} radius="card" />
-          </View>
-        ))}
-      </Inline>
-      <SkeletonBlock height={222} radius="card" />
-      <SkeletonBlock height={246} radius="card" />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   columns: { alignItems: 'stretch' },
-  skeletonColumn: { flex: 1 },
 });

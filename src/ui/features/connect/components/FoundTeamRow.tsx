@@ -18,6 +18,7 @@ export function FoundTeamRow({ team, isConnected, onPress }: FoundTeamRowProps) 
   return (
     <ListRow
       title={teamName}
+      titleLineCount={2}
       subtitle={joinDetails(isConnected ? t('connected') : managerName, leagueName)}
       leading={<TeamAvatar entryId={entryId} teamName={teamName} />}
       trailing={

@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ListedPlayer, PlayerList, PlayerSort } from '@data/api/types';
@@ -35,8 +35,10 @@ export function FreeAgentList({ resource, filter, selection, onClearFilter }: Fr
   const { watchedPlayerIds, toggleWatch } = useWatchlist(useActiveTeam());
   const openPlayer = useOpenPlayer();
   const listRef = useRef<FlashListRef<ListedPlayer>>(null);
-  const [sort, setSort] = useState<PlayerSort>('form');
-  const { position, searchText } = filter;
+  const [selectedSort, setSelectedSort] = useState<PlayerSort>('form');
+  // The controls update first; the rows follow in an interruptible render.
+  const sort = useDeferredValue(selectedSort);
+  const { position, searchText } = useDeferredValue(filter);
   const { players } = resource.data;
   const emptyState = players.length === 0 ? 'noPlayers' : 'noMatches';
 
@@ -78,8 +80,8 @@ export function FreeAgentList({ resource, filter, selection, onClearFilter }: Fr
           <SegmentedControl
             aria-label={t('sortOrder')}
             options={SORTS.map(value => ({ value, label: t(`player:metrics.${value}`) }))}
-            value={sort}
-            onChange={setSort}
+            value={selectedSort}
+            onChange={setSelectedSort}
           />
         </View>
       }

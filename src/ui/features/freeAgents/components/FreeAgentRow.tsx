@@ -60,6 +60,6 @@ export const FreeAgentRow = memo(function FreeAgentRow({
 });
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', gap: 10, paddingRight: SPACING.xs },
+  row: { alignItems: 'flex-start', gap: SPACING.sm, paddingRight: SPACING.xs },
   watchToggle: { position: 'absolute', top: SPACING.sm, right: 0 },
 });

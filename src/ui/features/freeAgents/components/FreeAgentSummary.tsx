@@ -12,7 +12,7 @@ import { Inline } from '@ui/shared/components/layout/Inline';
 import { formatMetric } from '@ui/shared/format/playerMetrics';
 import { joinDetails } from '@ui/shared/format/text';
 import { SPACING, TOUCH_TARGET_SIZE } from '@ui/shared/theme/tokens';
-import { describeCleanSheetOdds, listFreeAgentDetails } from '../format/freeAgent';
+import { listFreeAgentDetails } from '../format/freeAgent';
 
 export interface FreeAgentSummaryProps {
   player: ListedPlayer;
@@ -23,7 +23,7 @@ export const FreeAgentSummary = memo(function FreeAgentSummary({
   player,
   sort,
 }: FreeAgentSummaryProps) {
-  const { t } = useTranslation(['freeAgents', 'player']);
+  const { t } = useTranslation('freeAgents');
 
   return (
     <>
@@ -33,25 +33,20 @@ export const FreeAgentSummary = memo(function FreeAgentSummary({
       <View style={styles.lines}>
         <Inline gap="xs" style={styles.headline}>
           <View style={styles.text}>
-            <Inline gap="xs">
+            <Inline gap="xs" canWrap>
               <Typography variant="labelLarge" numberOfLines={1}>
                 {player.name}
               </Typography>
               <Typography variant="chip" color="textSecondary">
-                {player.position}
+                {joinDetails(player.clubShortName, player.position)}
               </Typography>
               <PlayerBadges player={player} />
             </Inline>
-            <View style={styles.details}>
-              <Typography variant="caption" color="textSecondary">
-                {joinDetails(...listFreeAgentDetails(player, sort))}
-              </Typography>
-              <Typography variant="caption" color="neutral">
-                {describeCleanSheetOdds(player)}
-              </Typography>
-            </View>
+            <Typography variant="footnote" color="textSecondary">
+              {joinDetails(...listFreeAgentDetails(player, sort))}
+            </Typography>
           </View>
-          <RowFigure value={formatMetric(player, sort)} caption={t(`player:metrics.${sort}`)} />
+          <RowFigure value={formatMetric(player, sort)} caption={t(`captions.${sort}`)} />
         </Inline>
         <UpcomingChips upcoming={player.upcoming} />
         {player.featuredReason !== null && (
@@ -81,10 +76,9 @@ function BadgeNote({ badge, text }: { badge: ReactNode; text: string }) {
 
 const styles = StyleSheet.create({
   shirt: { marginTop: SPACING.xs },
-  lines: { flex: 1, gap: SPACING.xs },
+  lines: { flex: 1, gap: 6 },
   // The watch star overlays only the headline, which leaves the full width to the fixtures.
-  headline: { alignItems: 'flex-start', paddingRight: TOUCH_TARGET_SIZE - SPACING.xs },
+  headline: { alignItems: 'flex-start', paddingRight: TOUCH_TARGET_SIZE - SPACING.sm },
   text: { flex: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   note: { marginTop: SPACING.xxs },
 });

@@ -30,8 +30,8 @@ export function FreeAgentsToolbar({ filter, selection, onChangeFilter }: FreeAge
     <>
       <TabHeader
         title={t('common:tabs.freeAgents')}
-        trailing={
-          <View style={styles.actions}>
+        actions={
+          <>
             <GlyphButton
               glyph={isSearching ? 'magnify-close' : 'magnify'}
               color={isSearching ? 'primary' : 'text'}
@@ -49,7 +49,7 @@ export function FreeAgentsToolbar({ filter, selection, onChangeFilter }: FreeAge
               aria-label={t('estimates.title')}
               onPress={() => navigation.navigate('Estimates')}
             />
-          </View>
+          </>
         }
       />
       <View style={styles.filters}>
@@ -71,6 +71,5 @@ export function FreeAgentsToolbar({ filter, selection, onChangeFilter }: FreeAge
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', marginRight: -SPACING.sm },
   filters: { gap: SPACING.xs, paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
 });

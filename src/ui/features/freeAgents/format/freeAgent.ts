@@ -7,15 +7,12 @@ import { joinPhrases } from '@ui/shared/format/text';
 
 /** Omits the `sort` metric, which the row shows as its figure. */
 export function listFreeAgentDetails(player: ListedPlayer, sort: PlayerSort) {
+  const percent = player.cleanSheetPercent;
   return [
-    player.clubShortName,
     sort !== 'minutes' && t('freeAgents:minutes', { minutes: formatMetric(player, 'minutes') }),
     sort !== 'form' && t('freeAgents:form', { form: formatMetric(player, 'form') }),
+    percent !== null && t('freeAgents:cleanSheet', { percent }),
   ];
-}
-
-export function describeCleanSheetOdds({ cleanSheetPercent: percent }: ListedPlayer) {
-  return percent === null ? null : t('freeAgents:cleanSheet', { percent });
 }
 
 export function describeFreeAgent(player: ListedPlayer, sort: PlayerSort): string {
@@ -23,8 +20,8 @@ export function describeFreeAgent(player: ListedPlayer, sort: PlayerSort): strin
     describePlayer(player),
     t(`position.${player.position}`),
     `${t(`player:metrics.${sort}`)} ${formatMetric(player, sort)}`,
+    player.clubShortName,
     ...listFreeAgentDetails(player, sort),
-    describeCleanSheetOdds(player),
     player.featured && t('badges.featured'),
     player.featuredReason,
     player.isLocked && t('player:ownership.locked'),

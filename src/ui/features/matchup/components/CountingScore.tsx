@@ -7,10 +7,10 @@ import { useChangeEffect } from '../hooks/useChangeEffect';
 
 interface CountingScoreProps {
   score: number;
-  variant?: TextVariant;
+  variant: TextVariant;
 }
 
-export function CountingScore({ score, variant = 'score' }: CountingScoreProps) {
+export function CountingScore({ score, variant }: CountingScoreProps) {
   const [displayedScore, setDisplayedScore] = useState(score);
   const animatedScore = useSharedValue(score);
 
@@ -27,9 +27,5 @@ export function CountingScore({ score, variant = 'score' }: CountingScoreProps) 
     },
   );
 
-  return (
-    <Typography variant={variant} allowFontScaling={false}>
-      {displayedScore}
-    </Typography>
-  );
+  return <Typography variant={variant}>{displayedScore}</Typography>;
 }

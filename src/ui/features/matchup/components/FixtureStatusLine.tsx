@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
 import type { PlayerFixture } from '@data/api/types';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { joinDetails } from '@ui/shared/format/text';
 import type { ContentColor } from '@ui/shared/theme/palette';
-import { describeFixtureStatus, listScoringEvents } from '../format/lineup';
+import { formatFixtureStatus, listScoringEvents } from '../format/lineup';
 import { EventMark, MARKED_STATS } from './EventMark';
 
 interface FixtureStatusLineProps {
@@ -25,14 +24,14 @@ export function FixtureStatusLine({
   const markedEvents = listScoringEvents(fixture).filter(line => MARKED_STATS.includes(line.stat));
 
   return (
-    <Inline gap="xxs" justify={isMirrored ? 'flex-end' : 'flex-start'} style={styles.line}>
+    <Inline gap="xxs" justify={isMirrored ? 'flex-end' : 'flex-start'} canWrap>
       <Typography
         variant="footnote"
         color={color}
         align={isMirrored ? 'right' : 'left'}
         numberOfLines={2}
       >
-        {joinDetails(opponentLabel, describeFixtureStatus(fixture, isCurrent))}
+        {joinDetails(opponentLabel, formatFixtureStatus(fixture, isCurrent))}
       </Typography>
       {markedEvents.flatMap(({ stat, value, points }) =>
         Array.from({ length: value }, (_, index) => (
@@ -42,7 +41,3 @@ export function FixtureStatusLine({
     </Inline>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexWrap: 'wrap' },
-});

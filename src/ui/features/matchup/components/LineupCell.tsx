@@ -8,10 +8,11 @@ import { Typography } from '@ui/shared/components/display/Typography';
 import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
 import { PlayerBadges } from '@ui/shared/components/football/PlayerBadges';
 import { Inline } from '@ui/shared/components/layout/Inline';
+import { MISSING_VALUE } from '@ui/shared/format/text';
 import { SPACING } from '@ui/shared/theme/tokens';
 import {
   describeLineupEntry,
-  describeOpponent,
+  formatOpponentWithScore,
   hasPoints,
   type LineupEntry,
 } from '../format/lineup';
@@ -19,7 +20,6 @@ import { ChangeFlash } from './ChangeFlash';
 import { FixtureStatusLine } from './FixtureStatusLine';
 import { SubstitutionLine } from './SubstitutionLine';
 
-const NO_POINTS = '–';
 const TWO_LINE_HEIGHT = 33;
 const SHIRT_SIZES = { left: 25, right: 25, full: 30 };
 
@@ -54,7 +54,7 @@ export const LineupCell = memo(function LineupCell({
 
   function getOpponentLabel(fixture: PlayerFixture) {
     if (isFullWidth) {
-      return describeOpponent(fixture);
+      return formatOpponentWithScore(fixture);
     }
     return player.fixtures.length > 1 ? fixture.opponentShortName : null;
   }
@@ -74,7 +74,7 @@ export const LineupCell = memo(function LineupCell({
           </View>
         )}
         <View style={styles.details}>
-          <Inline gap="xs" justify={isMirrored ? 'flex-end' : 'flex-start'} style={styles.nameLine}>
+          <Inline gap="xs" justify={isMirrored ? 'flex-end' : 'flex-start'} canWrap>
             <Typography variant={isFullWidth ? 'label' : 'labelSmall'} numberOfLines={1}>
               {player.name}
             </Typography>
@@ -111,7 +111,7 @@ export const LineupCell = memo(function LineupCell({
           align="center"
           style={styles.points}
         >
-          {projection ?? (hasPoints(player) ? player.points : NO_POINTS)}
+          {projection ?? (hasPoints(player) ? player.points : MISSING_VALUE)}
         </Typography>
       </Inline>
       {substitution && (
@@ -120,6 +120,7 @@ export const LineupCell = memo(function LineupCell({
             substitution={substitution}
             isAtRisk={player.status !== 'available' || player.isLeftOut}
             isMirrored={isMirrored}
+            isFullWidth={isFullWidth}
           />
         </View>
       )}
@@ -133,7 +134,6 @@ const styles = StyleSheet.create({
   right: { paddingLeft: SPACING.xs, paddingRight: 10 },
   full: { paddingHorizontal: SPACING.md },
   details: { flex: 1, marginHorizontal: 1 },
-  nameLine: { flexWrap: 'wrap', rowGap: 0 },
   indented: { marginLeft: SHIRT_SIZES.full + SPACING.md },
   summary: { alignItems: 'flex-start' },
   shirt: { height: TWO_LINE_HEIGHT, justifyContent: 'center' },

@@ -51,7 +51,7 @@ describe('a player row', () => {
     );
 
     expect(getRow('Harbour 2')).toHaveAccessibleName(
-      "Harbour 2, 10 points, Done · 90', 1 goal, 2 bonus, provisional, Harbour Rovers",
+      'Harbour 2, 10 points, Done, 90 minutes, 1 goal, 2 bonus, provisional, Harbour Rovers',
     );
   });
 
@@ -73,6 +73,14 @@ describe('a player row', () => {
     await renderMatchup(buildMatchupWithPlayers({ 2: { status: 'injured' } }));
 
     expect(within(getRow('Harbour 2')).getByLabelText('Injured')).toBeOnTheScreen();
+  });
+
+  it("omits today's flag in a past gameweek", async () => {
+    const matchup = buildMatchupWithPlayers({ 2: { status: 'injured' } });
+
+    await renderMatchup({ ...matchup, defaultGameweek: matchup.gameweek + 1 });
+
+    expect(within(getRow('Harbour 2')).queryByLabelText('Injured')).toBeNull();
   });
 
   it('shows both fixtures of a double gameweek', async () => {
@@ -126,8 +134,14 @@ describe('an auto-sub', () => {
   it("appears only on the starter's row while it is provisional", async () => {
     await renderMatchup(buildMatchupWithAutoSub({ provisional: true }));
 
-    expect(getRow('Harbour 2')).toHaveTextContent(/Harbour 13 comes in if out/);
+    expect(getRow('Harbour 2')).toHaveTextContent(/Harbour 13 comes in if needed/);
     expect(getRow('Harbour 13')).not.toHaveTextContent(/Harbour 2/);
+  });
+
+  it('is read with its full condition while it is provisional', async () => {
+    await renderMatchup(buildMatchupWithAutoSub({ provisional: true }));
+
+    expect(getRow('Harbour 2')).toHaveAccessibleName(/Harbour 13 comes in if he doesn't play/);
   });
 });
 

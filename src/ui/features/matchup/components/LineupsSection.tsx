@@ -4,6 +4,7 @@ import { PixelRatio, View } from 'react-native';
 import type { Matchup, MatchupTeam } from '@data/api/types';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { ListCard } from '@ui/shared/components/layout/Card';
+import { clearFlag } from '@ui/shared/format/players';
 import { defineStyles } from '@ui/shared/theme/defineStyles';
 import { SPACING } from '@ui/shared/theme/tokens';
 import { findSubstitution } from '../format/lineup';
@@ -25,6 +26,7 @@ export function LineupsSection({ matchup, isCurrent, onSelectPlayer }: LineupsSe
   const { team, isExpectedLineup } = matchup;
   const opponent = matchup.opponent?.isAverage ? null : matchup.opponent;
   const isUpcoming = matchup.state === 'upcoming';
+  const isPastGameweek = matchup.gameweek < matchup.defaultGameweek;
   const expectedTitle = t(opponent ? 'lineups.expectedPair' : 'lineups.expected');
   const upcomingTitle = isExpectedLineup ? expectedTitle : t('lineups.starters');
 
@@ -34,7 +36,7 @@ export function LineupsSection({ matchup, isCurrent, onSelectPlayer }: LineupsSe
       .map(player => (
         <LineupCell
           key={player.id}
-          player={player}
+          player={isPastGameweek ? clearFlag(player) : player}
           teamName={side.teamName}
           substitution={findSubstitution(side, player.id)}
           projection={isUpcoming ? (player.projectedPoints?.toFixed(1) ?? null) : null}

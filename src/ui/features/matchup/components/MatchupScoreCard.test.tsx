@@ -30,6 +30,25 @@ describe('a head-to-head score card', () => {
     expect(screen.getByText("LIVE 67'")).toBeOnTheScreen();
   });
 
+  it('reads the live minute with the scores', async () => {
+    await renderMatchup(buildMatchup({ liveMinute: 67 }));
+
+    expect(screen.getByRole('group', { name: /^Harbour Rovers 47/ })).toHaveAccessibilityValue({
+      text: 'Live, minute 67',
+    });
+  });
+
+  it('shows projections instead of scores before the first kickoff', async () => {
+    const team = buildMatchupTeam(USER_TEAM, { score: 0, projectedScore: 48 });
+    const opponent = buildMatchupTeam(OPPONENT_TEAM, { score: 0, projectedScore: 41 });
+
+    await renderMatchup(buildMatchup({ state: 'upcoming', result: null, team, opponent }));
+
+    expect(
+      screen.getByLabelText('Harbour Rovers projected 48, Kestrel Athletic projected 41'),
+    ).toHaveTextContent('48UpcomingProjected41');
+  });
+
   it('does not say live between fixtures', async () => {
     await renderMatchup(buildMatchup({ liveMinute: null }));
 

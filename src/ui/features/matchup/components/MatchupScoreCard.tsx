@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Typography } from '@ui/shared/components/display/Typography';
-import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
 import { Divider } from '@ui/shared/components/layout/Card';
 import { HeroCard } from '@ui/shared/components/layout/HeroCard';
+import { isOutdated } from '@ui/shared/format/freshness';
 import { describeOutlook } from '../format/outlook';
 import type { ScoreProps } from '../format/scoreVisibility';
 import { ClassicScore } from './ClassicScore';

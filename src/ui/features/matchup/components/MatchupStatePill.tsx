@@ -1,30 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { OutlinedPill } from '@ui/shared/components/display/OutlinedPill';
-import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
+import { LivePill } from '@ui/shared/components/football/LivePill';
+import { getMatchupStatus } from '../format/matchupStatus';
 import type { ScoreProps } from '../format/scoreVisibility';
 
-export function MatchupStatePill({ matchup, freshnessStatus }: ScoreProps) {
-  const { t } = useTranslation('matchup');
-  const { state, isSettled, liveMinute } = matchup;
+export function MatchupStatePill(scoreProps: ScoreProps) {
+  const { t } = useTranslation('matchup', { keyPrefix: 'card' });
+  const status = getMatchupStatus(scoreProps);
 
-  if (state === 'final') {
-    return isSettled ? (
-      <OutlinedPill tone="neutral" label={t('card.final')} />
-    ) : (
-      <OutlinedPill tone="warning" label={t('card.fullTime')} />
-    );
-  }
-  if (isOutdated(freshnessStatus)) {
+  if (status === null) {
     return null;
   }
-  if (state === 'upcoming') {
-    return <OutlinedPill tone="neutral" label={t('card.upcoming')} />;
+  if (status === 'live') {
+    return <LivePill label={t('live', { minute: scoreProps.matchup.liveMinute ?? 0 })} />;
   }
-  if (freshnessStatus === 'revalidating') {
-    return <OutlinedPill tone="neutral" label={t('card.updating')} />;
-  }
-  if (liveMinute === null) {
-    return <OutlinedPill tone="neutral" label={t('card.inProgress')} />;
-  }
-  return <OutlinedPill hasLiveDot tone="primary" label={t('card.live', { minute: liveMinute })} />;
+  return <OutlinedPill tone={status === 'fullTime' ? 'warning' : 'neutral'} label={t(status)} />;
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Matchup, PendingPoints } from '@data/api/types';
 import { GlyphTile } from '@ui/shared/components/display/Tile';
 import { Typography } from '@ui/shared/components/display/Typography';
@@ -53,7 +52,7 @@ export function PendingPointsCard({
           titleLineCount={2}
           leading={<GlyphTile name={EVENT_GLYPHS.bonus} tone="warning" />}
         >
-          <Inline style={styles.bonuses}>
+          <Inline canWrap>
             {bonuses.map(item => (
               <Typography key={item.playerId} variant="caption" color={getTone(item)}>
                 {describePendingPoints(item)}
@@ -65,7 +64,3 @@ export function PendingPointsCard({
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  bonuses: { flexWrap: 'wrap', rowGap: 0 },
-});

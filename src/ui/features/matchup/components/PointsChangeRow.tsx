@@ -6,7 +6,7 @@ import { GlyphTile } from '@ui/shared/components/display/Tile';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { ListRow } from '@ui/shared/components/layout/ListRow';
-import { formatClockTime, formatWeekday } from '@ui/shared/format/dates';
+import { formatClockTime } from '@ui/shared/format/dates';
 import { formatSignedNumber } from '@ui/shared/format/numbers';
 import { joinPhrases } from '@ui/shared/format/text';
 import { describeTimelineItem } from '../format/timeline';
@@ -41,20 +41,15 @@ export const PointsChangeRow = memo(function PointsChangeRow({
         t('timeline.runningScore', { score }),
       )}
       title={title}
-      titleLineCount={2}
+      titleLineCount={3}
       subtitle={kind === 'autoSub' ? t('timeline.autoSub') : (item.fixtureLabel ?? undefined)}
       leading={
         <Inline gap="xs">
-          <View style={styles.time}>
-            {seenAt !== null && (
-              <Typography variant="footnote" color="textSecondary">
-                {formatWeekday(seenAt)}
-              </Typography>
-            )}
-            <Typography variant="caption" color="neutral">
+          {seenAt !== null && (
+            <Typography variant="caption" color="textSecondary" style={styles.time}>
               {time}
             </Typography>
-          </View>
+          )}
           <GlyphTile name={EVENT_GLYPHS[kind]} tone={tone} />
         </Inline>
       }
@@ -74,6 +69,6 @@ export const PointsChangeRow = memo(function PointsChangeRow({
 });
 
 const styles = StyleSheet.create({
-  time: { minWidth: 40 },
+  time: { minWidth: 40, fontVariant: ['tabular-nums'] },
   totals: { alignItems: 'flex-end' },
 });

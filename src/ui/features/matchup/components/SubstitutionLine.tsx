@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import Animated, { FadeInLeft, FadeInRight } from 'react-native-reanimated';
 import { Glyph, type GlyphName } from '@ui/shared/components/display/Glyph';
 import { Typography } from '@ui/shared/components/display/Typography';
@@ -17,23 +18,37 @@ interface SubstitutionLineProps {
   /** The player is flagged or was left out. */
   isAtRisk: boolean;
   isMirrored: boolean;
+  isFullWidth: boolean;
 }
 
-export function SubstitutionLine({ substitution, isAtRisk, isMirrored }: SubstitutionLineProps) {
-  const color = isAtRisk && substitution.kind === 'provisional' ? 'warning' : 'textSecondary';
+export function SubstitutionLine({
+  substitution,
+  isAtRisk,
+  isMirrored,
+  isFullWidth,
+}: SubstitutionLineProps) {
+  const { t } = useTranslation('matchup');
+  const { kind, partnerName } = substitution;
+  const color = isAtRisk && kind === 'provisional' ? 'warning' : 'textSecondary';
+  // Half a row holds the provisional sentence only in its short form, with no arrow.
+  const isShort = kind === 'provisional' && !isFullWidth;
 
   return (
     <Inline gap="xxs" isReversed={isMirrored}>
-      <Animated.View key={substitution.kind} entering={isMirrored ? FadeInRight : FadeInLeft}>
-        <Glyph size={12} color={color} {...ARROWS[substitution.kind]} />
-      </Animated.View>
+      {!isShort && (
+        <Animated.View key={kind} entering={isMirrored ? FadeInRight : FadeInLeft}>
+          <Glyph size={12} color={color} {...ARROWS[kind]} />
+        </Animated.View>
+      )}
       <Typography
         variant="footnote"
         color={color}
         align={isMirrored ? 'right' : 'left'}
         numberOfLines={3}
       >
-        {describeSubstitution(substitution)}
+        {isShort
+          ? t('substitution.provisionalShort', { name: partnerName })
+          : describeSubstitution(substitution)}
       </Typography>
     </Inline>
   );

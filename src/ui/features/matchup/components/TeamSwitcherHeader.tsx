@@ -36,7 +36,7 @@ export function TeamSwitcherHeader({
           </Typography>
           <Glyph name="chevron-down" />
         </Inline>
-        <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+        <Typography variant="caption" color="textSecondary" isCompact numberOfLines={1}>
           {leagueName}
         </Typography>
       </Touchable>

@@ -37,6 +37,15 @@ it('says "Earlier" for points scored before the first poll', async () => {
   expect(screen.getByText('Earlier')).toBeOnTheScreen();
 });
 
+it('names each day once', async () => {
+  const instants = ['2027-01-10T14:30:00Z', '2027-01-09T16:20:00Z', '2027-01-09T15:10:00Z'];
+
+  await openTimeline({ items: instants.map(seenAt => buildTimelineItem({ id: seenAt, seenAt })) });
+
+  expect(screen.getByRole('heading', { name: 'Sun 10 Jan' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Sat 9 Jan' })).toBeOnTheScreen();
+});
+
 it('explains an empty timeline', async () => {
   await openTimeline({ items: [] });
 
@@ -70,6 +79,6 @@ it('lists a player who is close to defensive-contribution points', async () => {
   );
 
   expect(
-    screen.getByRole('button', { name: 'Okonkwo, 1 defensive action from +2' }),
+    screen.getByRole('button', { name: 'Okonkwo, 1 more defensive action earns +2' }),
   ).toBeOnTheScreen();
 });

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { ForecastSample, Matchup } from '@data/api/types';
-import { MessageView } from '@ui/shared/components/feedback/MessageView';
 import { ResourceView } from '@ui/shared/components/feedback/ResourceView';
 import { SkeletonBlock, SkeletonRows } from '@ui/shared/components/feedback/Skeleton';
-import { ListCard } from '@ui/shared/components/layout/Card';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
 import { useResource } from '@ui/shared/hooks/useResource';
 import { ForecastChart } from './ForecastChart';
 import { PendingPointsCard } from './PendingPointsCard';
-import { PointsChangeRow } from './PointsChangeRow';
+import { PointsChangeList } from './PointsChangeList';
 
 /** Ends the chart on the figure that the score card shows; empty unless the matchup is in progress. */
 function getCurrentSamples({
@@ -54,28 +52,7 @@ export function TimelineSection({
             isLive={isCurrent && matchup.state === 'live'}
           />
           <PendingPointsCard matchup={matchup} onSelectPlayer={onSelectPlayer} />
-          {items.length === 0 ? (
-            <MessageView
-              glyph="timeline-clock-outline"
-              title={t('timeline.emptyTitle')}
-              message={t('timeline.emptyMessage')}
-            />
-          ) : (
-            <ListCard>
-              {items.map(item => {
-                const side = item.entryId === opponent?.entryId ? opponent : team;
-                return (
-                  <PointsChangeRow
-                    key={item.id}
-                    teamName={side.teamName}
-                    tone={side === team ? 'primary' : 'opponent'}
-                    onSelectPlayer={onSelectPlayer}
-                    {...item}
-                  />
-                );
-              })}
-            </ListCard>
-          )}
+          <PointsChangeList items={items} matchup={matchup} onSelectPlayer={onSelectPlayer} />
         </>
       )}
     </ResourceView>

@@ -15,6 +15,6 @@ export const EVENT_GLYPHS: Record<TimelineItem['kind'], GlyphName> = {
   redCards: 'cards',
   saves: 'hand-back-right',
   defensiveContribution: 'wall',
-  bonus: 'alpha-b-circle',
+  bonus: 'medal',
   other: 'plus-minus-variant',
 };

@@ -1,8 +1,9 @@
 import { t } from 'i18next';
 import type { LineupPlayer, MatchupTeam, PlayerFixture, StatLine } from '@data/api/types';
 import { formatWeekdayTime } from '@ui/shared/format/dates';
+import { formatOpponent } from '@ui/shared/format/fixtures';
 import { describePlayer, describeStat } from '@ui/shared/format/players';
-import { joinPhrases } from '@ui/shared/format/text';
+import { joinDetails, joinPhrases } from '@ui/shared/format/text';
 
 export interface Substitution {
   kind: 'cameOn' | 'cameOnForNow' | 'wentOff' | 'provisional';
@@ -36,34 +37,40 @@ export function describeSubstitution({ kind, partnerName }: Substitution): strin
 }
 
 /** "TOT H", with the score from the player's side after kickoff: "TOT H 2–0". */
-export function describeOpponent({
-  opponentShortName,
-  isHome,
-  goalsFor,
-  goalsAgainst,
-}: PlayerFixture): string {
-  const opponent = t(isHome ? 'fixture.home' : 'fixture.away', { opponent: opponentShortName });
+export function formatOpponentWithScore(fixture: PlayerFixture): string {
+  const { goalsFor, goalsAgainst } = fixture;
+  const opponent = formatOpponent(fixture);
   return goalsFor === null || goalsAgainst === null
     ? opponent
     : `${opponent} ${goalsFor}–${goalsAgainst}`;
 }
 
+function getMinutes({ breakdown }: PlayerFixture): number {
+  return breakdown.find(line => line.stat === 'minutes')?.value ?? 0;
+}
+
 /** Only current data says "Playing". */
-export function describeFixtureStatus(
-  { state, kickoffAt, breakdown }: PlayerFixture,
-  isCurrent: boolean,
-): string {
+function describeProgress(fixture: PlayerFixture, isCurrent: boolean): string | null {
+  const { state, kickoffAt } = fixture;
   if (state === 'scheduled') {
     return kickoffAt === null ? t('matchup:player.unscheduled') : formatWeekdayTime(kickoffAt);
   }
-  const minutes = breakdown.find(line => line.stat === 'minutes')?.value ?? 0;
-  if (minutes === 0) {
+  if (getMinutes(fixture) === 0) {
     return t(state === 'live' ? 'matchup:player.leftOut' : 'matchup:player.didNotPlay');
   }
   if (state === 'finished') {
-    return t('matchup:player.done', { minutes });
+    return t('matchup:player.done');
   }
-  return t(isCurrent ? 'matchup:player.playing' : 'matchup:player.minutes', { minutes });
+  return isCurrent ? t('matchup:player.playing') : null;
+}
+
+/** "Done · 90'" */
+export function formatFixtureStatus(fixture: PlayerFixture, isCurrent: boolean): string {
+  const minutes = getMinutes(fixture);
+  return joinDetails(
+    describeProgress(fixture, isCurrent),
+    minutes > 0 && t('matchup:player.minutes', { minutes }),
+  );
 }
 
 export function listScoringEvents({ breakdown }: PlayerFixture): StatLine[] {
@@ -77,6 +84,16 @@ export function hasPoints({ playStatus, minutes, points }: LineupPlayer): boolea
 function describeScoringEvent(line: StatLine): string {
   const stat = describeStat(line);
   return line.provisional ? t('matchup:player.provisionalStat', { stat }) : stat;
+}
+
+/** "Done, 90 minutes, 1 goal" */
+function describePerformance(fixture: PlayerFixture, isCurrent: boolean): string {
+  const minutes = getMinutes(fixture);
+  return joinPhrases(
+    describeProgress(fixture, isCurrent),
+    minutes > 0 && describeStat({ stat: 'minutes', value: minutes }),
+    ...listScoringEvents(fixture).map(describeScoringEvent),
+  );
 }
 
 export interface LineupEntry {
@@ -101,10 +118,7 @@ export function describeLineupEntry({
     hasPoints(player) && t('points', { count: player.points }),
     projection && t('matchup:player.projection', { points: projection }),
     player.fixtures.length === 0 && t('fixture.blank'),
-    ...player.fixtures.flatMap(fixture => [
-      describeFixtureStatus(fixture, isCurrent),
-      ...listScoringEvents(fixture).map(describeScoringEvent),
-    ]),
+    ...player.fixtures.map(fixture => describePerformance(fixture, isCurrent)),
     substitution && describeSubstitution(substitution),
     !player.isCounted && t('matchup:player.onBench'),
     teamName,

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { Matchup, WinRequirement } from '@data/api/types';
+import type { Matchup, MatchupTeam, WinRequirement } from '@data/api/types';
 import { formatDateTime, formatWeekdayTime } from '@ui/shared/format/dates';
 import { joinPhrases } from '@ui/shared/format/text';
 
@@ -51,11 +51,19 @@ export function describeOutlook(matchup: Matchup, isOwnTeam: boolean): string | 
   return t(`matchup:outlook.${state === 'upcoming' ? 'firstKickoff' : 'nextKickoff'}`, { time });
 }
 
+function describeSideScore(
+  { teamName, score, projectedScore }: MatchupTeam,
+  state: Matchup['state'],
+): string {
+  if (state !== 'upcoming') {
+    return t('matchup:card.score', { teamName, score });
+  }
+  return projectedScore === null
+    ? teamName
+    : t('matchup:card.upcomingScore', { teamName, projectedScore });
+}
+
 /** "Net Six and Chill 47, Gegenpressed 41" */
-export function describeScore({ team, opponent }: Matchup): string {
-  return joinPhrases(
-    ...[team, opponent].map(
-      side => side && t('matchup:card.score', { teamName: side.teamName, score: side.score }),
-    ),
-  );
+export function describeScore({ team, opponent, state }: Matchup): string {
+  return joinPhrases(...[team, opponent].map(side => side && describeSideScore(side, state)));
 }

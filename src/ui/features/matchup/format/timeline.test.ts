@@ -7,8 +7,10 @@ beforeAll(initializeI18n);
 
 it.each<[string, Partial<TimelineItem>]>([
   ['Okonkwo on the pitch', { kind: 'minutes', value: 1 }],
-  ['Okonkwo plays 60 minutes', { kind: 'minutes', value: 60 }],
-  ['Okonkwo 3 saves', { kind: 'saves', value: 3 }],
+  ['Okonkwo plays 60\u00A0minutes', { kind: 'minutes', value: 60 }],
+  ['Okonkwo makes 3\u00A0saves', { kind: 'saves', value: 3 }],
+  ["Okonkwo's bonus rises to\u00A03", { kind: 'bonus', value: 3 }],
+  ["Okonkwo's bonus falls to\u00A02", { kind: 'bonus', value: 2, isReversal: true }],
   ['Okonkwo on for Brandt', { kind: 'autoSub', replacedPlayerName: 'Brandt' }],
   ['Okonkwo goal removed', { kind: 'goals', isReversal: true }],
   ['Okonkwo clean sheet lost', { kind: 'cleanSheets', isReversal: true }],

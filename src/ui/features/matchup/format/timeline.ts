@@ -14,7 +14,7 @@ export function describeTimelineItem({
   if (isReversal) {
     const withdrawnKind = WITHDRAWABLE_KINDS.find(candidate => candidate === kind);
     return withdrawnKind
-      ? t(`matchup:timeline.withdrawn.${withdrawnKind}`, { name })
+      ? t(`matchup:timeline.withdrawn.${withdrawnKind}`, { name, value })
       : t('matchup:timeline.events.other', { name });
   }
   const event = kind === 'minutes' && value < FULL_APPEARANCE_MINUTES ? 'appearance' : kind;

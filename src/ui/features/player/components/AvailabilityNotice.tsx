@@ -4,6 +4,7 @@ import { Notice } from '@ui/shared/components/feedback/Notice';
 import { formatNearbyTime } from '@ui/shared/format/dates';
 import { joinDetails } from '@ui/shared/format/text';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
+import { stripChanceOfPlaying } from '../format/news';
 
 const RULED_OUT = { glyph: 'alert-octagon', tone: 'danger' } as const;
 
@@ -21,12 +22,16 @@ export function AvailabilityNotice({ player }: { player: PlayerDetail }) {
   const { status, chanceOfPlaying: percent, news, newsAddedAt } = player;
   const chance = status === 'doubtful' && percent !== null && t('chanceOfPlaying', { percent });
   const hasNews = news !== '';
+  if (status === 'available' && !hasNews) {
+    return null;
+  }
+  const message = chance ? stripChanceOfPlaying(news) : news;
 
   return (
     <Notice
       {...APPEARANCE_BY_STATUS[status]}
       title={joinDetails(t(`common:playerStatus.${status}`), chance)}
-      message={hasNews ? news : undefined}
+      message={message === '' ? undefined : message}
       detail={
         hasNews && newsAddedAt !== null
           ? formatNearbyTime(newsAddedAt, getCurrentTime())

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PlayedGameweek, PlayerFixture, StatLine } from '@data/api/types';
 import { Badge } from '@ui/shared/components/display/Badge';
-import { OutlinedPill } from '@ui/shared/components/display/OutlinedPill';
 import { Typography } from '@ui/shared/components/display/Typography';
+import { LivePill } from '@ui/shared/components/football/LivePill';
 import { ListCard } from '@ui/shared/components/layout/Card';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { ListRow } from '@ui/shared/components/layout/ListRow';
@@ -29,7 +29,7 @@ export function GameweekBreakdown({ played, isCurrent }: GameweekBreakdownProps)
       title={t('common:gameweek.long', { gameweek })}
       titleTrailing={
         !isAwaitingKickoff(played) && (
-          <Typography variant="figure">{t('breakdown.points', { count: points })}</Typography>
+          <Typography variant="figure">{t('common:shortPoints', { count: points })}</Typography>
         )
       }
     >
@@ -54,9 +54,7 @@ function FixtureBreakdown({ fixture, isCurrent }: { fixture: PlayerFixture; isCu
         <Typography variant="label" numberOfLines={1}>
           {joinDetails(describeOpponent(fixture), score)}
         </Typography>
-        {state === 'live' && isCurrent && (
-          <OutlinedPill tone="primary" hasLiveDot label={t('live', { minute: minute ?? 0 })} />
-        )}
+        {state === 'live' && isCurrent && <LivePill label={t('live', { minute: minute ?? 0 })} />}
         {state !== 'live' && (
           <Typography variant="caption" color="textSecondary">
             {state === 'finished' ? t('finished') : formatKickoffDate(kickoffAt)}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PlayerDetail } from '@data/api/types';
 import { Badge } from '@ui/shared/components/display/Badge';
+import { Glyph } from '@ui/shared/components/display/Glyph';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
 import { FeaturedBadge } from '@ui/shared/components/football/PlayerBadges';
@@ -27,7 +28,7 @@ export function PlayerIdentity({ player }: { player: PlayerDetail }) {
         <Typography color="textSecondary">
           {joinDetails(player.clubName, t(`position.${player.position}`))}
         </Typography>
-        <Inline gap="xs" style={styles.badges}>
+        <Inline style={styles.badges}>
           <View style={[styles.ownership, { backgroundColor: tints[ownership.tone] }]}>
             <Typography variant="labelSmall" color={ownership.tone} numberOfLines={2}>
               {ownership.label}
@@ -35,6 +36,14 @@ export function PlayerIdentity({ player }: { player: PlayerDetail }) {
           </View>
           {player.viaWaiver && <Badge tone="info" label={t('badges.waiver')} />}
           {player.featured && <FeaturedBadge />}
+          {player.status === 'available' && (
+            <Inline gap="xxs">
+              <Glyph name="check-circle" size={14} color="primary" />
+              <Typography variant="caption" color="textSecondary">
+                {t('playerStatus.available')}
+              </Typography>
+            </Inline>
+          )}
         </Inline>
       </View>
     </Inline>
@@ -43,7 +52,7 @@ export function PlayerIdentity({ player }: { player: PlayerDetail }) {
 
 const styles = StyleSheet.create({
   lines: { flex: 1 },
-  badges: { flexWrap: 'wrap', marginTop: SPACING.xs },
+  badges: { flexWrap: 'wrap', rowGap: SPACING.xs, marginTop: SPACING.xs },
   ownership: {
     maxWidth: '100%',
     paddingHorizontal: SPACING.sm,

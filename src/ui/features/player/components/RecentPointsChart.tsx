@@ -4,8 +4,7 @@ import type { PlayedGameweek } from '@data/api/types';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { Card } from '@ui/shared/components/layout/Card';
 import { isAwaitingKickoff } from '@ui/shared/format/fixtures';
-import { MISSING_VALUE } from '@ui/shared/format/playerMetrics';
-import { joinPhrases } from '@ui/shared/format/text';
+import { joinPhrases, MISSING_VALUE } from '@ui/shared/format/text';
 import { defineStyles } from '@ui/shared/theme/defineStyles';
 import { RADII, SPACING } from '@ui/shared/theme/tokens';
 

@@ -52,6 +52,24 @@ it('shows the flag with its news', async () => {
   expect(screen.getByText('Thu 13:40')).toBeOnTheScreen();
 });
 
+it('states the chance of playing once', async () => {
+  await openPlayer({
+    status: 'doubtful',
+    chanceOfPlaying: 75,
+    news: 'Illness - 75% chance of playing',
+    newsAddedAt: null,
+  });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Doubtful · 75% chance of playingIllness$/);
+});
+
+it('shows an available player without a notice', async () => {
+  await openPlayer({ status: 'available', news: '' });
+
+  expect(screen.getByText('Available')).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 it("itemises this gameweek's points", async () => {
   await openPlayerInFixture({
     breakdown: [buildStatLine({ stat: 'goals', value: 2, points: 12 })],

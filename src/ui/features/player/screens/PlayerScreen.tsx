@@ -93,7 +93,6 @@ function PlayerSkeleton() {
           <SkeletonBlock width="35%" height={20} radius="pill" />
         </View>
       </Inline>
-      <SkeletonBlock height={42} radius="control" />
       <SkeletonBlock height={132} radius="card" />
       <SkeletonBlock height={150} radius="card" />
       <SkeletonRows rowCount={3} />

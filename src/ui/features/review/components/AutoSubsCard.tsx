@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import type { Review } from '@data/api/types';
 import { Glyph } from '@ui/shared/components/display/Glyph';
+import { GlyphTile } from '@ui/shared/components/display/Tile';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
 import { PlayerBadges } from '@ui/shared/components/football/PlayerBadges';
-import { Card, ListCard } from '@ui/shared/components/layout/Card';
+import { ListCard } from '@ui/shared/components/layout/Card';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { ListRow } from '@ui/shared/components/layout/ListRow';
 import { formatSignedNumber } from '@ui/shared/format/numbers';
+import { clearFlag } from '@ui/shared/format/players';
 import { joinPhrases } from '@ui/shared/format/text';
 
 interface AutoSubsCardProps {
@@ -17,16 +19,16 @@ interface AutoSubsCardProps {
 
 export function AutoSubsCard({ autoSubs, onSelectPlayer }: AutoSubsCardProps) {
   const { t } = useTranslation(['review', 'common']);
-  if (autoSubs.length === 0) {
-    return (
-      <Card title={t('autoSubs')}>
-        <Typography variant="bodySmall">{t('noAutoSubs')}</Typography>
-      </Card>
-    );
-  }
 
   return (
     <ListCard title={t('autoSubs')}>
+      {autoSubs.length === 0 && (
+        <ListRow
+          title={t('noAutoSubs.title')}
+          subtitle={t('noAutoSubs.message')}
+          leading={<GlyphTile name="check-bold" />}
+        />
+      )}
       {autoSubs.map(({ inPlayer, outPlayer }) => (
         <ListRow
           key={inPlayer.id}
@@ -38,7 +40,7 @@ export function AutoSubsCard({ autoSubs, onSelectPlayer }: AutoSubsCardProps) {
           titleTrailing={
             <>
               <Glyph name="arrow-up-bold" size={14} color="primary" />
-              <PlayerBadges player={inPlayer} />
+              <PlayerBadges player={clearFlag(inPlayer)} />
             </>
           }
           leading={<ClubShirt clubShortName={inPlayer.clubShortName} />}

@@ -32,9 +32,7 @@ export function ResultCard({ review, isOwnTeam, isStale }: ResultCardProps) {
           label={t('gameweekRank', { rank: formatOrdinal(standing.gameweekRank) })}
         />
       )}
-      <Typography variant="score" allowFontScaling={false}>
-        {formatFinalScore(review)}
-      </Typography>
+      <Typography variant="score">{formatFinalScore(review)}</Typography>
       <Typography variant="label" align="center">
         {describeOutcome(review)}
       </Typography>

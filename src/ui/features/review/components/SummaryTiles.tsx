@@ -11,7 +11,7 @@ import { describeRank } from '@ui/shared/format/standings';
 import { joinPhrases, preventLineBreaks } from '@ui/shared/format/text';
 
 export function SummaryTiles({ review }: { review: Review }) {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation(['review', 'common']);
   const { standing, pointsBehindLeader, benchPoints, benchPlayers } = review;
   const gapToLeader =
     pointsBehindLeader === 0
@@ -32,7 +32,7 @@ export function SummaryTiles({ review }: { review: Review }) {
       />
       <SummaryTile
         title={t('bench')}
-        value={t('benchPoints', { count: benchPoints })}
+        value={t('common:shortPoints', { count: benchPoints })}
         caption={benchScores.length > 0 ? joinPhrases(...benchScores) : t('emptyBench')}
       />
     </Inline>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@ui/shared/components/controls/Button';
 import { GlyphButton } from '@ui/shared/components/controls/GlyphButton';
-import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
 import { ResourceView } from '@ui/shared/components/feedback/ResourceView';
 import { SkeletonBlock, SkeletonRows } from '@ui/shared/components/feedback/Skeleton';
 import { LeagueScores } from '@ui/shared/components/football/LeagueScores';
@@ -9,6 +8,8 @@ import { LeagueTable } from '@ui/shared/components/football/LeagueTable';
 import { ScreenFrame } from '@ui/shared/components/layout/ScreenFrame';
 import { ScrollBody } from '@ui/shared/components/layout/ScrollBody';
 import { StackHeader } from '@ui/shared/components/layout/StackHeader';
+import { isOutdated } from '@ui/shared/format/freshness';
+import { clearFlag } from '@ui/shared/format/players';
 import { useActiveTeam } from '@ui/shared/hooks/useActiveTeam';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
 import { useResource } from '@ui/shared/hooks/useResource';
@@ -54,7 +55,7 @@ export function ReviewScreen({ route }: StackRouteProps<'Review'>) {
                 isOwnTeam={entryId === activeTeam.entryId}
                 isStale={isOutdated(freshness.status)}
               />
-              <TopScorerCard player={review.topScorer} onSelectPlayer={openPlayer} />
+              <TopScorerCard player={clearFlag(review.topScorer)} onSelectPlayer={openPlayer} />
               <SummaryTiles review={review} />
               <AutoSubsCard autoSubs={review.autoSubs} onSelectPlayer={openPlayer} />
               {review.scoring === 'h2h' ? (

@@ -22,6 +22,7 @@ export function LinkedTeamRow({ team, isActive, onSelect, onRemove }: LinkedTeam
   return (
     <ListRow
       title={teamName}
+      titleLineCount={2}
       subtitle={subtitle}
       aria-label={joinPhrases(teamName, subtitle, isActive && t('active'))}
       leading={<TeamAvatar entryId={entryId} teamName={teamName} />}

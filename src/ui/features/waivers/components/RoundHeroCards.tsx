@@ -9,8 +9,7 @@ import { HeroCard } from '@ui/shared/components/layout/HeroCard';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { formatDateTime, formatNearbyTime, formatWeekdayTime } from '@ui/shared/format/dates';
 import { formatOrdinal } from '@ui/shared/format/numbers';
-import { MISSING_VALUE } from '@ui/shared/format/playerMetrics';
-import { joinDetails, joinPhrases } from '@ui/shared/format/text';
+import { joinDetails, joinPhrases, MISSING_VALUE, preventLineBreaks } from '@ui/shared/format/text';
 import { useActiveTeam } from '@ui/shared/hooks/useActiveTeam';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
 import { SPACING } from '@ui/shared/theme/tokens';
@@ -58,7 +57,7 @@ export function CountdownCard({
         ))}
       </Inline>
       <Typography variant="labelSmall" align="center">
-        {joinDetails(deadline, order)}
+        {joinDetails(deadline, order && preventLineBreaks(order))}
       </Typography>
     </HeroCard>
   );
@@ -97,7 +96,7 @@ export function ProcessedCard({ round, isStale }: RoundHeroProps) {
 
   return (
     <HeroCard isStale={isStale} style={styles.spaced}>
-      <Inline gap="xs" justify="space-between" style={styles.wrapped}>
+      <Inline gap="xs" justify="space-between" canWrap>
         <Inline gap="xs">
           <Glyph name="check-circle" size={16} color="primary" />
           <Typography variant="label">
@@ -128,6 +127,5 @@ export function ProcessedCard({ round, isStale }: RoundHeroProps) {
 const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
   spaced: { gap: SPACING.sm },
-  wrapped: { flexWrap: 'wrap' },
   countdown: { width: '100%', maxWidth: 280, marginBottom: SPACING.md },
 });

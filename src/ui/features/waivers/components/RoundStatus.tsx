@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@ui/shared/components/feedback/Notice';
+import { SECOND_MS } from '@ui/shared/format/dates';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
-import { SECOND_MS } from '../format/countdown';
 import { NoMovesMessage } from './NoMovesMessage';
 import {
   CountdownCard,

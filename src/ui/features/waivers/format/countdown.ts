@@ -1,4 +1,5 @@
-export const SECOND_MS = 1000;
+import { SECOND_MS } from '@ui/shared/format/dates';
+
 const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 60 * MINUTE_SECONDS;
 const DAY_SECONDS = 24 * HOUR_SECONDS;

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { defineStyles } from '@ui/shared/theme/defineStyles';
 import { RADII, SPACING } from '@ui/shared/theme/tokens';
-import { Glyph, type GlyphName } from '../display/Glyph';
 import { Typography } from '../display/Typography';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -10,16 +9,9 @@ interface ChoiceChipProps extends Partial<Pick<TouchableProps, 'aria-label' | 's
   onPress: () => void;
   /** When defined, the chip is a radio button; otherwise it is a plain button. */
   isSelected?: boolean;
-  trailingGlyph?: GlyphName;
 }
 
-export function ChoiceChip({
-  label,
-  isSelected,
-  trailingGlyph,
-  style,
-  ...touchableProps
-}: ChoiceChipProps) {
+export function ChoiceChip({ label, isSelected, style, ...touchableProps }: ChoiceChipProps) {
   const styles = useStyles();
 
   return (
@@ -34,7 +26,6 @@ export function ChoiceChip({
         <Typography variant="labelSmall" color={isSelected ? 'onPrimary' : 'text'}>
           {label}
         </Typography>
-        {trailingGlyph && <Glyph name={trailingGlyph} size={18} />}
       </View>
     </Touchable>
   );
@@ -44,11 +35,9 @@ const useStyles = defineStyles(palette => ({
   target: { justifyContent: 'center' },
   chip: {
     minHeight: 34,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xxs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADII.pill,
     borderColor: palette.border,

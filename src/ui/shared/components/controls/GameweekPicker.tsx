@@ -32,7 +32,7 @@ export function GameweekPicker({
         onPress={() => onChange(gameweek - 1)}
       />
       <View style={styles.label}>
-        <Typography variant="labelSmall" aria-live="polite">
+        <Typography variant="labelSmall" aria-live="polite" isCompact>
           {t('gameweek.short', { gameweek })}
         </Typography>
       </View>

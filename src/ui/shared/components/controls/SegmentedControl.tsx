@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string>({
                 variant="labelSmall"
                 color={isSelected ? 'text' : 'textSecondary'}
                 numberOfLines={1}
+                isCompact
               >
                 {option.label}
               </Typography>

@@ -1,12 +1,11 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useAnnouncement } from '@ui/shared/hooks/useAnnouncement';
 import { defineStyles } from '@ui/shared/theme/defineStyles';
 import { FONTS, RADII, SPACING } from '@ui/shared/theme/tokens';
 import { usePalette } from '@ui/shared/theme/usePalette';
 import { Glyph, type GlyphName } from '../display/Glyph';
-import { Typography } from '../display/Typography';
+import { FieldFrame } from './FieldFrame';
 import { GlyphButton } from './GlyphButton';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur' | 'editable'> {
@@ -31,17 +30,14 @@ export function TextField({
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const { value, onChangeText, readOnly } = inputProps;
-  const hasError = errorMessage !== undefined;
-  useAnnouncement(errorMessage);
 
   return (
-    <View style={styles.field}>
-      {isLabelVisible && <Typography variant="labelSmall">{label}</Typography>}
+    <FieldFrame label={isLabelVisible ? label : undefined} errorMessage={errorMessage}>
       <View
         style={[
           styles.box,
           isFocused && styles.focused,
-          hasError && styles.invalid,
+          errorMessage !== undefined && styles.invalid,
           readOnly && styles.readOnly,
         ]}
       >
@@ -66,12 +62,7 @@ export function TextField({
           />
         )}
       </View>
-      {hasError && (
-        <Typography role="alert" variant="bodySmall" color="danger">
-          {errorMessage}
-        </Typography>
-      )}
-    </View>
+    </FieldFrame>
   );
 }
 
@@ -91,7 +82,6 @@ export function SearchField(props: TextFieldProps) {
 }
 
 const useStyles = defineStyles(palette => ({
-  field: { gap: SPACING.sm },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

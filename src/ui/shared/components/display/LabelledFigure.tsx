@@ -28,7 +28,7 @@ export function LabelledFigure({
         </Typography>
         {valueTrailing}
       </Inline>
-      <Typography variant="caption" color="textSecondary" align="center">
+      <Typography variant="caption" color="textSecondary" align="center" isCompact>
         {label}
       </Typography>
     </View>

@@ -1,23 +1,23 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@ui/shared/theme/palette';
 import { RADII, SPACING } from '@ui/shared/theme/tokens';
 import { usePalette } from '@ui/shared/theme/usePalette';
-import { Pulse } from '../feedback/Pulse';
 import { Typography } from './Typography';
 
 interface OutlinedPillProps {
   label: string;
   tone: Tone;
-  hasLiveDot?: boolean;
+  leading?: ReactNode;
 }
 
-export function OutlinedPill({ label, tone, hasLiveDot = false }: OutlinedPillProps) {
+export function OutlinedPill({ label, tone, leading }: OutlinedPillProps) {
   const color = usePalette()[tone];
 
   return (
     <View style={[styles.pill, { borderColor: color }]}>
-      {hasLiveDot && <Pulse style={[styles.dot, { backgroundColor: color }]} />}
-      <Typography variant="badge" color={tone}>
+      {leading}
+      <Typography variant="badge" color={tone} isCompact>
         {label}
       </Typography>
     </View>
@@ -29,10 +29,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
-  dot: { width: 7, height: 7, borderRadius: RADII.pill },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Freshness } from '@domain/freshness';
 import { formatNearbyTime } from '@ui/shared/format/dates';
+import { isOutdated } from '@ui/shared/format/freshness';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
 import { Notice } from './Notice';
 
@@ -9,11 +10,6 @@ const GLYPHS = {
   stale: 'cloud-sync-outline',
   delayed: 'clock-alert-outline',
 } as const;
-
-/** True for the statuses that show the notice and turn a hero card grey. */
-export function isOutdated(status: Freshness['status']): status is keyof typeof GLYPHS {
-  return status in GLYPHS;
-}
 
 export function FreshnessNotice({ freshness }: { freshness: Freshness }) {
   const { t } = useTranslation();

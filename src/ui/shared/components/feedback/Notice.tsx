@@ -25,7 +25,7 @@ export function Notice({ glyph, title, message, detail, tone = 'warning', action
       <Inline accessible role="alert" aria-live="polite">
         <Glyph name={glyph} size={22} color={tone} />
         <View style={styles.lines}>
-          <Inline gap="xxs" justify="space-between" style={styles.titleLine}>
+          <Inline gap="xxs" justify="space-between" canWrap>
             <Typography variant="labelSmall" color={tone}>
               {title}
             </Typography>
@@ -51,5 +51,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   lines: { flex: 1 },
-  titleLine: { flexWrap: 'wrap' },
 });

@@ -1,31 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UpcomingFixture } from '@data/api/types';
-import { describeFixture } from '@ui/shared/format/fixtures';
-import { DIFFICULTY_COLORS } from '@ui/shared/theme/palette';
+import { formatOpponent } from '@ui/shared/format/fixtures';
+import { getDifficultyColors } from '@ui/shared/theme/palette';
 import { RADII, SPACING } from '@ui/shared/theme/tokens';
 import { usePalette } from '@ui/shared/theme/usePalette';
 import { Typography } from '../display/Typography';
 
+/** The enclosing row carries the accessible label. */
 export function DifficultyChip({ fixture }: { fixture: UpcomingFixture }) {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const { opponentShortName: opponent, isHome, difficulty } = fixture;
-  const ratedColors = difficulty === null ? undefined : DIFFICULTY_COLORS[difficulty - 1];
-  const { background, text } = ratedColors ?? {
-    background: palette.surfaceVariant,
-    text: palette.text,
-  };
+  const { difficulty } = fixture;
+  const { background, text } = getDifficultyColors(difficulty, usePalette());
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={describeFixture(fixture)}
-      style={[styles.chip, { backgroundColor: background }]}
-    >
+    <View style={[styles.chip, { backgroundColor: background }]}>
       <Typography variant="chip" style={{ color: text }}>
-        {t(isHome ? 'fixture.home' : 'fixture.away', { opponent })}
+        {formatOpponent(fixture)}
       </Typography>
       {difficulty !== null && (
         <>

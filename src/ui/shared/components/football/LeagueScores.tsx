@@ -58,6 +58,7 @@ function SideName({ name, isBehind, align }: SideNameProps) {
       color={isBehind ? 'textSecondary' : 'text'}
       align={align}
       numberOfLines={2}
+      isCompact
       style={styles.name}
     >
       {name}

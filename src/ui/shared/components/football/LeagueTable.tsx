@@ -13,9 +13,9 @@ import { isLeagueAverage } from './leagueAverage';
 import { RankChange } from './RankChange';
 import { ResultBadge } from './ResultBadge';
 
-const COLUMN_KEYS = {
-  h2h: ['league.total', 'league.leaguePoints'],
-  classic: ['league.gameweekPoints', 'league.total'],
+const COLUMNS = {
+  h2h: ['totalPoints', 'leaguePoints'],
+  classic: ['gameweekPoints', 'totalPoints'],
 } as const;
 
 interface LeagueTableProps {
@@ -34,9 +34,16 @@ export function LeagueTable({
   onSelectTeam,
 }: LeagueTableProps) {
   const { t } = useTranslation();
-  const columnTitles = COLUMN_KEYS[scoring].map(key => (
-    <Typography key={key} variant="overline" color="textSecondary" style={styles.column}>
-      {t(key)}
+  const columnTitles = COLUMNS[scoring].map(column => (
+    <Typography
+      key={column}
+      variant="overline"
+      isCompact
+      color="textSecondary"
+      align="right"
+      style={styles[column]}
+    >
+      {t(`league.${column}`)}
     </Typography>
   ));
 
@@ -45,6 +52,7 @@ export function LeagueTable({
       {standings.map(standing => (
         <LeagueTableRow
           key={standing.entryId}
+          scoring={scoring}
           standing={standing}
           isHighlighted={standing.entryId === highlightedEntryId}
           onSelectTeam={onSelectTeam}
@@ -54,17 +62,18 @@ export function LeagueTable({
   );
 }
 
-interface LeagueTableRowProps extends Pick<LeagueTableProps, 'onSelectTeam'> {
+interface LeagueTableRowProps extends Pick<LeagueTableProps, 'scoring' | 'onSelectTeam'> {
   standing: Standing;
   isHighlighted: boolean;
 }
 
 const LeagueTableRow = memo(function LeagueTableRow({
+  scoring,
   standing,
   isHighlighted,
   onSelectTeam,
 }: LeagueTableRowProps) {
-  const { leaguePoints, totalPoints, gameweekPoints } = standing;
+  const [detailColumn, rankingColumn] = COLUMNS[scoring];
   const isSelectable = !isHighlighted && !isLeagueAverage(standing);
 
   return (
@@ -88,11 +97,16 @@ const LeagueTableRow = memo(function LeagueTableRow({
         {standing.teamName}
       </Typography>
       {standing.result && <ResultBadge result={standing.result} />}
-      <Typography variant="tableCell" color="textSecondary" style={styles.column}>
-        {leaguePoints === null ? gameweekPoints : totalPoints}
+      <Typography
+        variant="tableCell"
+        color="textSecondary"
+        align="right"
+        style={styles[detailColumn]}
+      >
+        {standing[detailColumn]}
       </Typography>
-      <Typography variant="figureSmall" style={styles.column}>
-        {leaguePoints ?? totalPoints}
+      <Typography variant="figureSmall" align="right" style={styles[rankingColumn]}>
+        {standing[rankingColumn]}
       </Typography>
     </RowFrame>
   );
@@ -103,5 +117,7 @@ const styles = StyleSheet.create({
   rank: { minWidth: 16 },
   rankChange: { minWidth: 24 },
   teamName: { flex: 1 },
-  column: { minWidth: 42, textAlign: 'right' },
+  totalPoints: { minWidth: 48 },
+  leaguePoints: { minWidth: 32 },
+  gameweekPoints: { minWidth: 32 },
 });

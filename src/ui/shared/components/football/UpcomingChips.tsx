@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import type { UpcomingFixture, UpcomingGameweek } from '@data/api/types';
 import { defineStyles } from '@ui/shared/theme/defineStyles';
 import { RADII, SPACING } from '@ui/shared/theme/tokens';
@@ -7,16 +7,11 @@ import { Typography } from '../display/Typography';
 import { Inline } from '../layout/Inline';
 import { BlankGameweekChip, DifficultyChip } from './DifficultyChip';
 
-interface UpcomingChipsProps {
-  upcoming: UpcomingGameweek[];
-  justify?: ViewStyle['justifyContent'];
-}
-
-export function UpcomingChips({ upcoming, justify }: UpcomingChipsProps) {
+export function UpcomingChips({ upcoming }: { upcoming: UpcomingGameweek[] }) {
   const styles = useStyles();
 
   return (
-    <Inline gap="xs" justify={justify} style={styles.chips}>
+    <Inline gap="xs" style={styles.chips}>
       {upcoming.map(({ gameweek, fixtures }) => (
         <GameweekChips key={gameweek} fixtures={fixtures} />
       ))}

@@ -13,7 +13,7 @@ export function WatchToggle({ name, isWatched, onPress }: WatchToggleProps) {
   return (
     <GlyphButton
       glyph={isWatched ? 'star' : 'star-outline'}
-      color={isWatched ? 'warning' : 'textSecondary'}
+      color={isWatched ? 'watched' : 'textSecondary'}
       aria-label={t(isWatched ? 'unwatch' : 'watch', { name })}
       onPress={onPress}
     />

@@ -5,16 +5,26 @@ interface InlineProps extends ViewProps {
   gap?: keyof typeof SPACING;
   justify?: ViewStyle['justifyContent'];
   isReversed?: boolean;
+  /** Wraps like text, with no gap between lines. */
+  canWrap?: boolean;
 }
 
 /** Lays out its children horizontally, centred on the cross axis. */
-export function Inline({ gap = 'sm', justify, isReversed, style, ...viewProps }: InlineProps) {
+export function Inline({
+  gap = 'sm',
+  justify,
+  isReversed,
+  canWrap,
+  style,
+  ...viewProps
+}: InlineProps) {
   return (
     <View
       style={[
         styles.inline,
         isReversed && styles.reversed,
-        { gap: SPACING[gap], justifyContent: justify },
+        canWrap ? { flexWrap: 'wrap', columnGap: SPACING[gap] } : { gap: SPACING[gap] },
+        { justifyContent: justify },
         style,
       ]}
       {...viewProps}

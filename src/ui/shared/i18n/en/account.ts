@@ -6,8 +6,12 @@ export const account = {
   signOut: 'Sign out',
   signedIn: 'Signed in as {{email}}.',
   signedOut: 'Signed out. Your teams stay on this phone.',
+  withoutTeams: {
+    title: "You're signed in",
+    message: 'Connect a team and it appears on every phone you sign in on.',
+  },
   email: {
-    title: 'Same teams, every phone',
+    title: 'Sync your teams',
     message:
       "We'll email you a six-digit code. There's no password, and this isn't your draft login.",
     label: 'Email address',

@@ -33,9 +33,6 @@ export const alerts = {
   teams: { title: 'Alerts by team', muted: 'Muted' },
   watchlist: {
     title: 'Watchlist',
-    freeAgent: 'Free agent',
-    locked: 'Locked until the next waivers',
-    owned: 'Owned by {{teamName}}',
     remove: 'Remove {{name}} from watchlist',
     removed: '{{name}} is off your watchlist.',
     undo: 'Undo',

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Draftside',
   actions: {
     back: 'Back',
     close: 'Close',
@@ -20,6 +19,8 @@ export const common = {
   ordinal_ordinal_other: '{{count}}th',
   points_one: '{{count}} point',
   points_other: '{{count}} points',
+  shortPoints_one: '{{count}} pt',
+  shortPoints_other: '{{count}} pts',
   scoring: { h2h: 'Head-to-head', classic: 'Classic' },
   position: { GK: 'Goalkeeper', DEF: 'Defender', MID: 'Midfielder', FWD: 'Forward' },
   playerStatus: {
@@ -32,8 +33,8 @@ export const common = {
   badges: { waiver: 'NEW', waiverLabel: 'New from waivers', featured: 'Featured' },
   result: { W: 'Win', D: 'Draw', L: 'Loss' },
   fixture: {
-    home: '{{opponent}} H',
-    away: '{{opponent}} A',
+    home: 'H',
+    away: 'A',
     homeLabel: '{{opponent}} at home',
     awayLabel: '{{opponent}} away',
     ratedLabel: '{{fixture}}, difficulty {{difficulty}} of 5',
@@ -69,7 +70,7 @@ export const common = {
   },
   league: {
     matchLabel: '{{teamA}} {{scoreA}}, {{teamB}} {{scoreB}}',
-    total: 'Total',
+    totalPoints: 'Total',
     leaguePoints: 'Pts',
     gameweekPoints: 'GW',
     totalLabel: '{{points}} in total',

@@ -8,6 +8,7 @@ export const freeAgents = {
   minutes: '{{minutes}}\u00A0min',
   form: 'Form\u00A0{{form}}',
   cleanSheet: 'Clean\u00A0sheet\u00A0{{percent}}%',
+  captions: { form: 'Form', minutes: 'Mins', points: 'Points', projected: 'Next 3' },
   locked: 'Locked',
   lockedUntil: 'Until the next waivers',
   selection: {

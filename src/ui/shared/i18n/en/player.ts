@@ -20,8 +20,6 @@ export const player = {
   doubleLabel: 'Two matches in gameweek {{gameweek}}',
   blankLabel: 'No match in gameweek {{gameweek}}',
   breakdown: {
-    points_one: '{{count}} pt',
-    points_other: '{{count}} pts',
     blank: 'No match this gameweek',
     live: "Live {{minute}}'",
     finished: 'Full time',

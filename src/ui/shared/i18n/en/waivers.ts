@@ -14,7 +14,7 @@ export const waivers = {
   },
   processing: {
     title: 'Waivers are being processed',
-    message: 'Claims closed {{time}}. The results will appear here by themselves.',
+    message: 'Claims closed {{time}}. Results appear here the moment they are in.',
   },
   processed: {
     title: 'Processed {{time}}',
@@ -30,7 +30,7 @@ export const waivers = {
     period: 'Next 3',
     label: 'Claim {{inName}} for {{outName}}',
     gainLabel: '{{gain}} points over three gameweeks',
-    hint: 'Tap a claim to compare the two players. Make your claims in the draft game.',
+    hint: 'Gains are projected over the next three gameweeks. Tap a claim to compare, then make it in the draft game.',
     noneTitle: 'Your squad looks set',
     noneMessage: 'No free agent is a clear upgrade over the next three gameweeks.',
     unavailable: "Couldn't load your suggestions",

@@ -22,7 +22,7 @@ export default async function buildServer(project: TestProject) {
     ['run', 'build', '--', '--noCheck', '--outDir', outputDirectory],
     { cwd: serverDirectory },
   );
-  for (const name of ['package.json', 'migrations']) {
+  for (const name of ['package.json', 'migrations', 'public']) {
     await cp(path.join(serverDirectory, name), path.join(releaseDirectory, name), {
       recursive: true,
     });

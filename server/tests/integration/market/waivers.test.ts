@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { LEAGUE_IDS } from '../../../dev/simulator/leagues/leagueCatalog.js';
 import {
   getLatestWaiverRoundContract,
@@ -22,7 +22,7 @@ function getRound(gameweek: number) {
   });
 }
 
-function getLatestRound(leagueId: number = LEAGUE_IDS.headToHead) {
+function getLatestRound(leagueId = LEAGUE_IDS.headToHead) {
   return server.api.call(getLatestWaiverRoundContract, { params: { leagueId } });
 }
 
@@ -33,6 +33,19 @@ describe('GET /waivers', () => {
       state: 'open',
       claims: [],
     });
+  });
+
+  it("has gameweek 6's claims when gameweek 5 is finished and waivers are processed", async () => {
+    const earlierServer = await startTestServer({ startAt: { gameweek: 5, phase: 'final' } });
+    onTestFinished(earlierServer.stop);
+    await earlierServer.advanceTo('waiversProcessed');
+
+    const round = await earlierServer.api.call(getLatestWaiverRoundContract, {
+      params: { leagueId: LEAGUE_IDS.headToHead },
+    });
+
+    expect(round).toMatchObject({ gameweek: 6, state: 'processed' });
+    expect(round.claims).not.toEqual([]);
   });
 
   it("marks the impact of a live gameweek's moves as not final", async () => {

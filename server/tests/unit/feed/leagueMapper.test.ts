@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { AVERAGE_ENTRY_ID } from '../../../src/domain/league.js';
+import { getHeadToHeadTableBefore } from '../../../src/domain/standings/headToHeadTable.js';
 import { mapLeague } from '../../../src/feed/mappers/league.js';
 import { mapOwnership } from '../../../src/feed/mappers/squads.js';
 import { leagueDetailsSchema } from '../../../src/feed/schemas/league.js';
@@ -60,6 +61,17 @@ describe('mapLeague', () => {
     const league = mapBody({ standings: [{ league_entry: 11, total: 47, points_for: 900 }] });
 
     expect(league?.standings).toMatchObject([{ entryId: 10, leaguePoints: 47, totalPoints: 900 }]);
+  });
+
+  it('has 29 matches played when the results sum to 29 and matches_played is 38', () => {
+    const results = { matches_won: 15, matches_drawn: 2, matches_lost: 12 };
+    const league = mapBody({
+      standings: [{ league_entry: 11, total: 47, matches_played: 38, ...results }],
+    });
+
+    const table = league && getHeadToHeadTableBefore(league, 30);
+
+    expect(table).toMatchObject([{ played: 29 }]);
   });
 
   it('reads a classic total as points scored', () => {

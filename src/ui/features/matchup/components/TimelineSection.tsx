@@ -36,7 +36,7 @@ export function TimelineSection({
 }: TimelineSectionProps) {
   const { t } = useTranslation('matchup');
   const { queries } = useDataLayer();
-  const { team, opponent, season, gameweek } = matchup;
+  const { team, season, gameweek } = matchup;
   const timeline = useResource(queries.getTimeline({ entryId: team.entryId, season }, gameweek));
   const chanceTitle = isOwnTeam
     ? t('timeline.ownChance')

@@ -45,8 +45,8 @@ export function formatOpponentWithScore(fixture: PlayerFixture): string {
     : `${opponent} ${goalsFor}–${goalsAgainst}`;
 }
 
-function getMinutes({ breakdown }: PlayerFixture): number {
-  return breakdown.find(line => line.stat === 'minutes')?.value ?? 0;
+function getMinutes({ state, breakdown }: PlayerFixture): number {
+  return state === 'scheduled' ? 0 : (breakdown.find(line => line.stat === 'minutes')?.value ?? 0);
 }
 
 /** Only current data says "Playing". */

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
+import { isOutdated } from '@ui/shared/format/freshness';
 import type { ScoreProps } from './scoreVisibility';
 
 /** Null for an unfinished matchup whose data is out of date. */

@@ -1,6 +1,6 @@
 import type { Matchup } from '@data/api/types';
 import type { Freshness } from '@domain/freshness';
-import { isOutdated } from '@ui/shared/components/feedback/FreshnessNotice';
+import { isOutdated } from '@ui/shared/format/freshness';
 
 export interface ScoreProps {
   matchup: Matchup;

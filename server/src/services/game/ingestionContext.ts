@@ -23,7 +23,8 @@ export async function tolerateFailure<Result>(
   try {
     return await request;
   } catch (error) {
-    logger.warn({ err: error }, 'Feed read failed');
+    const isCancelledByShutdown = error instanceof Error && error.name === 'AbortError';
+    logger[isCancelledByShutdown ? 'debug' : 'warn']({ err: error }, 'Feed read failed');
     return 'failed';
   }
 }

@@ -45,7 +45,7 @@ export function ScoreLine({ opponent, ...scoreProps }: HeadToHeadProps) {
       accessibilityHint={projection && t('card.projectedScore', { score: projection })}
       gap="xxs"
     >
-      <Inline gap="xs" style={styles.teamScore}>
+      <Inline gap="xs" style={styles.side}>
         <SideScore side={team} state={state} variant={variant} />
         {result && <ResultBadge result={result} />}
       </Inline>
@@ -53,7 +53,7 @@ export function ScoreLine({ opponent, ...scoreProps }: HeadToHeadProps) {
         <MatchupStatePill {...scoreProps} />
         <ScoreNote matchup={matchup} projection={projection} />
       </View>
-      <Inline justify="flex-end" style={styles.opponentScore}>
+      <Inline justify="flex-end" style={styles.side}>
         <SideScore side={opponent} state={state} variant={variant} />
       </Inline>
     </Inline>
@@ -81,7 +81,7 @@ function ScoreNote({ matchup, projection }: { matchup: Matchup; projection: stri
     return null;
   }
   return (
-    <Inline gap="xs" justify="center" canWrap>
+    <Inline gap="xs" justify="center" canWrap style={styles.projection}>
       <Typography variant="caption" color="textSecondary" isCompact>
         {t('projected')}
       </Typography>
@@ -92,9 +92,8 @@ function ScoreNote({ matchup, projection }: { matchup: Matchup; projection: stri
   );
 }
 
-// The minimum widths hold two digits, and the result badge on the team's side.
 const styles = StyleSheet.create({
-  teamScore: { flex: 1, minWidth: 86 },
-  opponentScore: { flex: 1, minWidth: 60 },
+  side: { flex: 1, minWidth: 72 },
+  projection: { paddingHorizontal: SPACING.md },
   center: { flexShrink: 1, alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.xs },
 });

@@ -18,12 +18,11 @@ export function RoundStatus(heroProps: RoundHeroProps) {
 
   return (
     <>
-      {state === 'open' && (
-        <OpenRound {...heroProps}>
+      {(state === 'open' || state === 'processing') && (
+        <UnprocessedRound {...heroProps}>
           <SuggestedClaims />
-        </OpenRound>
+        </UnprocessedRound>
       )}
-      {state === 'processing' && <ProcessingCard {...heroProps} />}
       {state === 'processed' && <ProcessedCard {...heroProps} />}
       {state === 'processed' && hasTransactions && claims.length === 0 && (
         <NoMovesMessage reason="noClaims" />
@@ -41,9 +40,9 @@ export function RoundStatus(heroProps: RoundHeroProps) {
 }
 
 /** Shows `children` until the deadline. The game reports the start of processing some time later. */
-function OpenRound({ children, ...heroProps }: RoundHeroProps & { children: ReactNode }) {
+function UnprocessedRound({ children, ...heroProps }: RoundHeroProps & { children: ReactNode }) {
   const remainingMs = Date.parse(heroProps.round.waiversAt) - useCurrentTime(SECOND_MS);
-  if (remainingMs <= 0) {
+  if (heroProps.round.state === 'processing' || remainingMs <= 0) {
     return <ProcessingCard {...heroProps} />;
   }
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { defineStyles } from '@ui/shared/theme/defineStyles';
-import { RADII, SPACING } from '@ui/shared/theme/tokens';
+import { RADII } from '@ui/shared/theme/tokens';
 import { Typography } from '../display/Typography';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -23,7 +23,7 @@ export function ChoiceChip({ label, isSelected, style, ...touchableProps }: Choi
       {...touchableProps}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        <Typography variant="labelSmall" color={isSelected ? 'onPrimary' : 'text'}>
+        <Typography variant="labelSmall" isCompact color={isSelected ? 'onPrimary' : 'text'}>
           {label}
         </Typography>
       </View>
@@ -37,7 +37,7 @@ const useStyles = defineStyles(palette => ({
     minHeight: 34,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 10,
     borderWidth: 1,
     borderRadius: RADII.pill,
     borderColor: palette.border,

@@ -30,6 +30,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <ListRow
       {...rowProps}
+      titleLineCount={2}
       role="switch"
       aria-label={rowProps.title}
       aria-checked={value}

@@ -1,5 +1,5 @@
 import { desc, eq, isNotNull, lt, min, sql } from 'drizzle-orm';
-import { sortBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 import { CATEGORY_BY_KIND } from '../domain/alerts/alert.js';
 import {
   getDeliveryPriority,
@@ -7,6 +7,7 @@ import {
   type LoggedAlert,
 } from '../domain/alerts/delivery.js';
 import type { Platform, PushEnvironment } from '../domain/devices/device.js';
+import type { IsoInstant } from '../domain/season.js';
 import type { Database } from './database.js';
 import { alertLog } from './schema/alertLog.js';
 
@@ -26,10 +27,13 @@ export interface ClaimedAlert {
   } | null;
 }
 
-export type AttemptResult = Pick<
+export interface AttemptResult extends Pick<
   AlertRow,
-  'deviceId' | 'dedupeKey' | 'attemptCount' | 'wasPushed' | 'sentAt' | 'nextAttemptAt'
->;
+  'deviceId' | 'dedupeKey' | 'attemptCount' | 'wasPushed'
+> {
+  sentAt: IsoInstant | null;
+  nextAttemptAt: IsoInstant | null;
+}
 
 interface StoredAlert extends Omit<LoggedAlert, 'category' | 'createdAt' | 'expiresAt'> {
   createdAt: Date | string;
@@ -38,7 +42,11 @@ interface StoredAlert extends Omit<LoggedAlert, 'category' | 'createdAt' | 'expi
 
 type ClaimedRow = Omit<ClaimedAlert, 'alert'> & { alert: StoredAlert };
 
-function toLoggedAlert(row: StoredAlert): LoggedAlert {
+function toIsoInstant(time: Date | string): IsoInstant {
+  return new Date(time).toISOString();
+}
+
+function toLoggedAlert(row: StoredAlert, formatTime: typeof toIsoInstant): LoggedAlert {
   return {
     id: row.id,
     kind: row.kind,
@@ -51,8 +59,8 @@ function toLoggedAlert(row: StoredAlert): LoggedAlert {
     link: row.link,
     isSilent: row.isSilent,
     wasPushed: row.wasPushed,
-    createdAt: new Date(row.createdAt).toISOString(),
-    expiresAt: new Date(row.expiresAt).toISOString(),
+    createdAt: formatTime(row.createdAt),
+    expiresAt: formatTime(row.expiresAt),
   };
 }
 
@@ -92,7 +100,7 @@ export async function listDeviceAlerts(
     .where(eq(alertLog.deviceId, deviceId))
     .orderBy(desc(alertLog.sequenceNumber))
     .limit(limit);
-  return rows.map(toLoggedAlert);
+  return rows.map(row => toLoggedAlert(row, toIsoInstant));
 }
 
 /** Leases due alerts, the most urgent first. They become due again at `leaseEndsAt`. */
@@ -122,7 +130,13 @@ export async function claimDueAlerts(
         from devices where devices.id = device_id) as device
     from claimed
     order by priority, sequence_number`);
-  return rows.map(row => ({ ...row, alert: toLoggedAlert(row.alert) }));
+  const formatTime = memoize(toIsoInstant);
+  return rows.map(({ deviceId, attemptCount, device, alert }) => ({
+    deviceId,
+    attemptCount,
+    device,
+    alert: toLoggedAlert(alert, formatTime),
+  }));
 }
 
 /** Ignores the result of an attempt whose lease another worker has taken over. */

@@ -9,6 +9,11 @@ const KEEPALIVE_DELAY_MS = 10_000;
 /** PostgreSQL then frees the job locks of an unreachable host in 25 s, and not in two hours. */
 const SERVER_KEEPALIVE_OPTIONS =
   '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3';
+/**
+ * The default page cost assumes a spinning disk, and makes a batch of 1,000 keys scan a whole table.
+ * No query runs long enough to repay JIT compilation.
+ */
+const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
 
 /** The pool or an open transaction. Every repository function takes one as its first argument. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -19,7 +24,7 @@ export function buildConnectionConfig(databaseUrl: string): pg.ClientConfig {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
-    options: SERVER_KEEPALIVE_OPTIONS,
+    options: `${SERVER_KEEPALIVE_OPTIONS} ${PLANNER_OPTIONS}`,
   };
 }
 

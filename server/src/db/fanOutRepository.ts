@@ -7,8 +7,9 @@ import type { AutoSubCondition } from '../domain/alerts/liveScope.js';
 import { STARTER_COUNT } from '../domain/league.js';
 import type { IsoInstant } from '../domain/season.js';
 import type { Database } from './database.js';
-import type { LeagueKey } from './leagueRepository.js';
+import { selectGameweek, type LeagueKey } from './leagueRepository.js';
 import { queryRows } from './queryRows.js';
+import { leagues } from './schema/leagues.js';
 
 interface DeviceKey {
   deviceId: string;
@@ -95,8 +96,7 @@ export async function listSquadMoves(
     database,
     sql`
     select league_id as "leagueId",
-      case when transactions is not null
-        then coalesce(transactions -> ${gameweek}::text, '[]') end as transactions,
+      ${selectGameweek(leagues.transactions, gameweek)} as transactions,
       jsonb_path_query_array(trades::jsonb, ${path}) as trades
     from leagues where season = ${season} and league_id = any(${sql.param(leagueIds)})`,
   );

@@ -1,11 +1,11 @@
-import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Column } from 'drizzle-orm';
 import { groupBy, omit } from 'es-toolkit';
 import type { StoredLeague } from '../domain/ingestion/leagueFreshness.js';
 import { indexByEntryId } from '../domain/ingestion/lineups.js';
 import type {
   LeagueGameweek,
   LeagueMatch,
-  LeagueWithTransactions,
+  LeagueWithGameweeks,
   Lineup,
   Ownership,
   Transaction,
@@ -25,7 +25,7 @@ export interface LeagueVersion extends LeagueKey {
 
 type LeagueRow = typeof leagues.$inferSelect;
 
-const SNAPSHOT_COLUMNS = omit(getTableColumns(leagues), ['transactions']);
+const SNAPSHOT_COLUMNS = omit(getTableColumns(leagues), ['matchesByGameweek', 'transactions']);
 
 export const leagueChangedTopic = defineTopic<LeagueVersion>('leagueChanged');
 
@@ -36,6 +36,12 @@ function matchLeague({ season, leagueId }: LeagueKey) {
 /** One array parameter, however many ids there are. */
 function matchLeagues(season: number, leagueIds: readonly number[]) {
   return and(eq(leagues.season, season), sql`${leagues.leagueId} = any(${sql.param(leagueIds)})`);
+}
+
+/** The items of `gameweek` in a column that is keyed by gameweek. Null only if the column is. */
+export function selectGameweek<Items>(column: Column, gameweek: number) {
+  return sql<Items>`case when ${column} is not null
+    then coalesce(${column} -> ${gameweek}::text, '[]') end`;
 }
 
 function toSquads({ ownerByPlayerId }: Ownership): LeagueRow['squads'] {
@@ -50,8 +56,7 @@ function toReadColumns({ readAt, readPhaseKey, readSeasonVersion }: StoredLeague
   return { readAt: new Date(readAt), readPhaseKey, readSeasonVersion };
 }
 
-function toStoredLeague(row: Omit<LeagueRow, 'transactions'>): StoredLeague {
-  const matches = Object.values(row.matchesByGameweek).flat();
+function toStoredLeague(row: Pick<LeagueRow, keyof typeof SNAPSHOT_COLUMNS>): StoredLeague {
   const owners = row.squads.flatMap(([entryId, playerIds]) =>
     playerIds.map(playerId => [playerId, entryId] as const),
   );
@@ -62,7 +67,7 @@ function toStoredLeague(row: Omit<LeagueRow, 'transactions'>): StoredLeague {
     snapshot: {
       season: row.season,
       version: row.version,
-      league: { ...row.summary, matches, standings: row.standings },
+      league: { standings: row.standings, ...row.summary },
       ownership: {
         ownerByPlayerId: new Map(owners),
         lockedPlayerIds: new Set(row.lockedPlayerIds),
@@ -85,27 +90,35 @@ export async function findLeague(database: Database, key: LeagueKey) {
   return row && toStoredLeague(row);
 }
 
-/** With the whole season's transactions, which are several times the size of the rest. */
-export async function findLeagueWithTransactions(
+/** With the whole season's matches and transactions, which are ten times the size of the rest. */
+export async function findLeagueWithGameweeks(
   database: Database,
   key: LeagueKey,
-): Promise<StoredLeague<LeagueWithTransactions> | undefined> {
+): Promise<StoredLeague<LeagueWithGameweeks> | undefined> {
   const [row] = await database.select().from(leagues).where(matchLeague(key));
   if (!row) {
     return undefined;
   }
   const stored = toStoredLeague(row);
   const transactions = row.transactions && Object.values(row.transactions).flat();
-  return { ...stored, snapshot: { transactions, ...stored.snapshot } };
+  const league = {
+    matches: Object.values(row.matchesByGameweek).flat(),
+    ...stored.snapshot.league,
+  };
+  return { ...stored, snapshot: { transactions, ...stored.snapshot, league } };
 }
 
-/** Resolves to null if the feed has not supplied the league's transactions. */
-export async function listTransactions(database: Database, key: LeagueKey, gameweek: number) {
+/** One gameweek's matches and transactions, with the version of the league that they are from. */
+export async function findGameweekRecords(database: Database, key: LeagueKey, gameweek: number) {
   const [row] = await database
-    .select({ items: sql<Transaction[] | null>`${leagues.transactions} -> ${gameweek}::text` })
+    .select({
+      version: leagues.version,
+      matches: selectGameweek<LeagueMatch[]>(leagues.matchesByGameweek, gameweek),
+      transactions: selectGameweek<Transaction[] | null>(leagues.transactions, gameweek),
+    })
     .from(leagues)
-    .where(and(matchLeague(key), isNotNull(leagues.transactions)));
-  return row ? (row.items ?? []) : null;
+    .where(matchLeague(key));
+  return row ?? { version: 0, matches: [], transactions: null };
 }
 
 /** Allocates the league's next version and announces it to every process on commit. */
@@ -120,7 +133,7 @@ export async function announceNextVersion(transaction: Database, key: LeagueKey)
 
 export async function saveLeague(
   database: Database,
-  stored: StoredLeague<LeagueWithTransactions>,
+  stored: StoredLeague<LeagueWithGameweeks>,
 ): Promise<void> {
   const { league, ownership, transactions, ...columns } = stored.snapshot;
   const { matches, standings, ...summary } = league;
@@ -219,7 +232,7 @@ export async function listLeagueGameweeks(
     .select({
       summary: leagues.summary,
       squads: leagues.squads,
-      matches: sql<LeagueMatch[] | null>`${leagues.matchesByGameweek} -> ${gameweek}::text`,
+      matches: selectGameweek<LeagueMatch[]>(leagues.matchesByGameweek, gameweek),
       lineups: gameweekLineups.items,
     })
     .from(leagues)
@@ -227,7 +240,7 @@ export async function listLeagueGameweeks(
     .where(matchLeagues(season, leagueIds))
     .orderBy(leagues.leagueId);
   return rows.map(row => ({
-    league: { ...row.summary, matches: row.matches ?? [] },
+    league: { matches: row.matches, ...row.summary },
     squadByEntryId: new Map(row.squads),
     lineups: indexByEntryId(row.lineups ?? []),
   }));

@@ -55,6 +55,8 @@ export interface League {
   standings: OfficialStanding[];
 }
 
+export type LeagueSummary = Omit<League, 'matches'>;
+
 export interface Substitution {
   outPlayerId: number;
   inPlayerId: number;
@@ -100,12 +102,12 @@ export interface Ownership {
   lockedPlayerIds: ReadonlySet<number>;
 }
 
-/** Immutable stored state of a league. Lineups and transactions are loaded per gameweek. */
+/** Immutable stored state of a league. Lineups, matches and transactions are loaded per gameweek. */
 export interface LeagueSnapshot {
   season: number;
   /** Increases with every stored change to the league, its lineups included. */
   version: number;
-  league: League;
+  league: LeagueSummary;
   ownership: Ownership;
   trades: readonly Trade[];
   /** The current gameweek when the league was read. */
@@ -116,8 +118,10 @@ export interface LeagueSnapshot {
   settledGameweek: number | null;
 }
 
-export interface LeagueWithTransactions extends LeagueSnapshot {
-  /** Those of the loaded gameweeks. Null when the feed has not supplied any list. */
+/** A snapshot with the matches and transactions of some or all gameweeks. */
+export interface LeagueWithGameweeks extends LeagueSnapshot {
+  league: League;
+  /** Null when the feed has not supplied them. */
   transactions: readonly Transaction[] | null;
 }
 

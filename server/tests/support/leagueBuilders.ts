@@ -2,7 +2,7 @@ import type {
   League,
   LeagueEntry,
   LeagueMatch,
-  LeagueWithTransactions,
+  LeagueWithGameweeks,
   OfficialStanding,
   Ownership,
   Trade,
@@ -100,8 +100,8 @@ export function buildOwnership(
 }
 
 export function buildLeagueSnapshot(
-  overrides: Partial<LeagueWithTransactions> = {},
-): LeagueWithTransactions {
+  overrides: Partial<LeagueWithGameweeks> = {},
+): LeagueWithGameweeks {
   return {
     season: 2026,
     version: 1,

@@ -46,6 +46,7 @@ export async function startServerProcess(options: ServerProcessOptions) {
   const metricsUrl = `http://${HOST}:${ports.metricsPort}`;
 
   return {
+    pid: child.pid,
     url: `http://${HOST}:${ports.port}`,
     metricsUrl,
 

@@ -1,9 +1,9 @@
 import { playsGameweek } from '../ingestion/lineups.js';
-import type { LeagueGameweek, LeagueWithTransactions } from '../league.js';
+import type { LeagueGameweek, LeagueWithGameweeks } from '../league.js';
 import type { TeamAlert } from './teamAlert.js';
 
 /** One gameweek's moves. `transactions` is null when they are unknown. */
-export type SquadMoves = Pick<LeagueWithTransactions, 'transactions' | 'trades'>;
+export type SquadMoves = Pick<LeagueWithGameweeks, 'transactions' | 'trades'>;
 
 export interface AlertLeague extends LeagueGameweek {
   moves: SquadMoves;

@@ -1,14 +1,14 @@
 import { union } from 'es-toolkit';
 import { getElapsedMs } from '../durations.js';
 import type { FeedEvent, OwnershipChangedEvent } from '../feedEvents.js';
-import type { League, LeagueWithTransactions, Ownership, Trade, Transaction } from '../league.js';
+import type { League, LeagueWithGameweeks, Ownership, Trade, Transaction } from '../league.js';
 import type { SeasonSnapshot } from '../season.js';
 import { OLDER_RESPONSE_TIMEOUT_MS } from './cadence.js';
 import { getGamePhase, getPreviousGameweek, type StoredLeague } from './leagueFreshness.js';
 
 const EMPTY_OWNERSHIP: Ownership = { ownerByPlayerId: new Map(), lockedPlayerIds: new Set() };
 
-type LeagueContent = Omit<LeagueWithTransactions, 'version'>;
+type LeagueContent = Omit<LeagueWithGameweeks, 'version'>;
 
 /** One read of a league's endpoints. Null stands for 404. */
 export interface LeagueResponses {
@@ -38,7 +38,7 @@ function clearStaleGameweekPoints(league: League, season: SeasonSnapshot): Leagu
 export function buildLeagueContent(
   { league, ownership, transactions, trades }: LeagueResponses,
   season: SeasonSnapshot,
-  stored?: LeagueWithTransactions,
+  stored?: LeagueWithGameweeks,
 ): LeagueContent {
   const phase = getGamePhase(season);
   const hasOfficialResults = league.matches.every(
@@ -73,7 +73,7 @@ function countFinishedMatches({ league }: LeagueContent): number {
 
 export function shouldDiscardLeague(
   content: LeagueContent,
-  stored: StoredLeague<LeagueWithTransactions>,
+  stored: StoredLeague<LeagueWithGameweeks>,
   now: Date,
 ) {
   const isOlder =

@@ -3,7 +3,7 @@ import type { SeasonSnapshot } from '../season.js';
 import { getGamePhase } from './leagueFreshness.js';
 
 export type Lineups = ReadonlyMap<number, Lineup>;
-type LeagueOutline = Omit<League, 'standings'>;
+type LeagueOutline = Omit<League, 'matches' | 'standings'>;
 
 export function indexByEntryId(lineups: readonly Lineup[]): Lineups {
   return new Map(lineups.map(lineup => [lineup.entryId, lineup]));

@@ -1,11 +1,11 @@
 import { difference, sortBy } from 'es-toolkit';
-import type { LeagueWithTransactions, Lineup, Substitution, Trade } from '../league.js';
+import type { LeagueWithGameweeks, Lineup, Substitution, Trade } from '../league.js';
 import { POSITIONS, type Player, type Position, type SeasonSnapshot } from '../season.js';
 import { sortByExecutionOrder } from '../waivers/executionOrder.js';
 
 const DEFAULT_STARTER_COUNTS: Record<Position, number> = { GK: 1, DEF: 4, MID: 4, FWD: 2 };
 
-type SquadChanges = Pick<LeagueWithTransactions, 'ownership' | 'transactions' | 'trades'>;
+type SquadChanges = Pick<LeagueWithGameweeks, 'ownership' | 'transactions' | 'trades'>;
 
 interface SquadMove extends Substitution {
   gameweek: number;

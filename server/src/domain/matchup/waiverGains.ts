@@ -1,8 +1,8 @@
-import type { LeagueWithTransactions } from '../league.js';
+import type { LeagueWithGameweeks } from '../league.js';
 
 /** The entry id that won each player in the waivers for `gameweek`, by player id. */
 export function indexWaiverGains(
-  transactions: LeagueWithTransactions['transactions'],
+  transactions: LeagueWithGameweeks['transactions'],
   gameweek: number,
 ): ReadonlyMap<number, number> {
   const acceptedClaims = (transactions ?? []).filter(

@@ -1,6 +1,6 @@
 import { selectFeaturedPicks } from '../forecast/featuredPicks.js';
 import type { Forecast } from '../forecast/forecast.js';
-import type { LeagueEntry, LeagueWithTransactions } from '../league.js';
+import type { LeagueEntry, LeagueWithGameweeks } from '../league.js';
 import { indexWaiverGains } from '../matchup/waiverGains.js';
 
 /** The part of a player's row that depends on the league. */
@@ -21,7 +21,7 @@ export const EMPTY_MARKET: LeagueMarket = {
 };
 
 export function buildLeagueMarket(
-  { league, ownership, transactions, processedWaiverGameweek }: LeagueWithTransactions,
+  { league, ownership, transactions, processedWaiverGameweek }: LeagueWithGameweeks,
   forecast: Forecast,
 ): LeagueMarket {
   const featuredReasons = selectFeaturedPicks(forecast, ownership);

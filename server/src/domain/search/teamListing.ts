@@ -1,4 +1,4 @@
-import type { League, LeagueScoring } from '../league.js';
+import type { LeagueSummary, LeagueScoring } from '../league.js';
 
 /** A team as search shows it. */
 export interface TeamListing {
@@ -17,7 +17,7 @@ export interface IndexedTeam {
   leagueKey: string;
 }
 
-export function listTeams(season: number, league: League): TeamListing[] {
+export function listTeams(season: number, league: LeagueSummary): TeamListing[] {
   return league.entries.map(({ entryId, teamName, managerName }) => ({
     season,
     entryId,

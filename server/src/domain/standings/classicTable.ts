@@ -1,5 +1,5 @@
 import { clamp, range, sumBy } from 'es-toolkit';
-import type { League, LeagueSnapshot } from '../league.js';
+import type { LeagueSummary, LeagueSnapshot } from '../league.js';
 import type { ScoredLineup } from '../scoring/scoredLineup.js';
 import type { TableRow } from './standing.js';
 
@@ -15,7 +15,7 @@ function selectBaseGameweek({ league, standingsGameweek }: LeagueSnapshot, gamew
   return isOfficialNearer ? officialGameweek : firstGameweek;
 }
 
-function getBaseTotal(league: League, baseGameweek: number, entryId: number): number {
+function getBaseTotal(league: LeagueSummary, baseGameweek: number, entryId: number): number {
   const standing = league.standings.find(row => row.entryId === entryId);
   if (!standing || baseGameweek === league.firstGameweek) {
     return 0;

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import type { LeagueWithTransactions, Trade, Transaction } from '../league.js';
+import type { LeagueWithGameweeks, Trade, Transaction } from '../league.js';
 import type { GameweekProgress } from '../scoring/gameweekProgress.js';
 import type { GameStatus, Gameweek } from '../season.js';
 import {
@@ -44,7 +44,7 @@ function summarizeImpact(
 /** A league's moves for `gameweek`, with the impact of the previous gameweek's moves. */
 export function buildWaiverRound(
   status: GameStatus,
-  leagueSnapshot: LeagueWithTransactions,
+  leagueSnapshot: LeagueWithGameweeks,
   gameweek: Gameweek,
   previousProgress: GameweekProgress,
 ): WaiverRound {

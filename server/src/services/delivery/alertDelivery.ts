@@ -41,17 +41,20 @@ function isSent({ outcome }: Attempt): boolean {
   return outcome === 'accepted' || outcome === 'relayed';
 }
 
-function toAttemptResult(attempt: Attempt, now: Date): AttemptResult {
-  const { deviceId, attemptCount, alert } = attempt.claim;
-  const isRetryable = attempt.outcome === 'retryable';
-  return {
-    deviceId,
-    dedupeKey: alert.dedupeKey,
-    attemptCount,
-    wasPushed: attempt.outcome === 'accepted',
-    sentAt: isSent(attempt) ? now : null,
-    nextAttemptAt: isRetryable ? new Date(now.getTime() + getRetryDelayMs(attemptCount)) : null,
-  };
+function listAttemptResults(attempts: Attempt[], now: Date): AttemptResult[] {
+  const sentAt = now.toISOString();
+  return attempts.map(attempt => {
+    const { deviceId, attemptCount, alert } = attempt.claim;
+    const retryAtMs = now.getTime() + getRetryDelayMs(attemptCount);
+    return {
+      deviceId,
+      dedupeKey: alert.dedupeKey,
+      attemptCount,
+      wasPushed: attempt.outcome === 'accepted',
+      sentAt: isSent(attempt) ? sentAt : null,
+      nextAttemptAt: attempt.outcome === 'retryable' ? new Date(retryAtMs).toISOString() : null,
+    };
+  });
 }
 
 export function createAlertDelivery({ database, clock, pushSender, metrics }: Dependencies) {
@@ -95,10 +98,7 @@ export function createAlertDelivery({ database, clock, pushSender, metrics }: De
   async function deliverBatch(claims: ClaimedAlert[], claimedAt: Date) {
     const attempts = await Promise.all(claims.map(claim => sendAlert(claim, claimedAt)));
     const finishedAt = clock.now();
-    await saveAttemptResults(
-      database,
-      attempts.map(attempt => toAttemptResult(attempt, finishedAt)),
-    );
+    await saveAttemptResults(database, listAttemptResults(attempts, finishedAt));
     await applyTokenRefusals(attempts, claimedAt);
     recordMetrics(attempts, finishedAt);
   }

@@ -10,7 +10,7 @@ import {
   type WatchItem,
 } from '../../domain/devices/profile.js';
 import { ApplicationError } from '../../domain/errors.js';
-import type { LeagueWithTransactions } from '../../domain/league.js';
+import type { LeagueWithGameweeks } from '../../domain/league.js';
 import type { Player, SeasonSnapshot } from '../../domain/season.js';
 import type { LeagueReader, SeasonReader } from '../game/gameReader.js';
 import { changeProfile } from './profileChanges.js';
@@ -32,7 +32,7 @@ export interface WatchedPlayer {
   item: WatchItem;
   player: Player;
   season: SeasonSnapshot;
-  leagueSnapshot: LeagueWithTransactions;
+  leagueSnapshot: LeagueWithGameweeks;
 }
 
 export type WatchlistService = ReturnType<typeof createWatchlistService>;
@@ -51,7 +51,7 @@ export function createWatchlistService({
     }
     const league = await leagueReader.getLeague(item.leagueId);
     const gameweeks = compact([league.processedWaiverGameweek]);
-    const leagueSnapshot = await leagueReader.attachTransactions(league, gameweeks);
+    const leagueSnapshot = await leagueReader.attachGameweeks(league, gameweeks);
     return { item, player, season, leagueSnapshot };
   }
 

@@ -2,7 +2,7 @@ import type { LiveObservation } from '../../domain/feedEvents.js';
 import type {
   LeagueGameweek,
   LeagueSnapshot,
-  LeagueWithTransactions,
+  LeagueWithGameweeks,
   Lineup,
 } from '../../domain/league.js';
 import type { IsoInstant, SeasonSnapshot } from '../../domain/season.js';
@@ -36,11 +36,8 @@ export interface LeagueReader {
    * Empty for a gameweek that the league does not play.
    */
   getLineups(leagueId: number, gameweek: number): Promise<ReadonlyMap<number, Lineup>>;
-  /** Adds the stored transactions of `gameweeks`. It never reads the feed. */
-  attachTransactions(
-    snapshot: LeagueSnapshot,
-    gameweeks: number[],
-  ): Promise<LeagueWithTransactions>;
+  /** Adds the stored matches and transactions of `gameweeks`. It never reads the feed. */
+  attachGameweeks(snapshot: LeagueSnapshot, gameweeks: number[]): Promise<LeagueWithGameweeks>;
   /** Calls `listener` in every process after a stored change to a league. */
   onLeagueChange(listener: (leagueId: number) => void): void;
 }

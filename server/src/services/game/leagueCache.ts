@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../db/database.js';
 import {
+  findGameweekRecords,
   findLeague,
   leagueChangedTopic,
   listLeagueVersions,
   listLineups,
-  listTransactions,
   type LeagueKey,
   type LeagueVersion,
 } from '../../db/leagueRepository.js';
@@ -14,12 +14,11 @@ import type { StoredLeague } from '../../domain/ingestion/leagueFreshness.js';
 import { createSingleFlight } from '../../lib/singleFlight.js';
 import type { IngestionContext } from './ingestionContext.js';
 
-/** Each limit holds about 18,000 leagues of eight teams. */
-const MAX_LEAGUE_CACHE_BYTES = 350 * 1024 * 1024;
-const MAX_CACHED_LINEUP_COUNT = 160_000;
-const MAX_CACHED_TRANSACTION_COUNT = 800_000;
+/** Each of the first three limits holds about 20,000 leagues of eight teams. */
+const MAX_CACHED_TEAM_COUNT = 180_000;
+const MAX_CACHED_LINEUP_COUNT = 180_000;
+const MAX_CACHED_RECORD_COUNT = 1_000_000;
 const MAX_TRACKED_VERSION_COUNT = 100_000;
-const ESTIMATED_BYTES = { league: 1_000, entry: 800, match: 80 };
 
 export type LeagueCache = ReturnType<typeof createLeagueCache>;
 
@@ -27,14 +26,6 @@ interface GameweekCacheOptions<Value> {
   maxItemCount: number;
   countItems: (value: Value) => number;
   loadValue: (database: Database, key: LeagueKey, gameweek: number) => Promise<Value>;
-}
-
-function estimateHeapBytes({ snapshot: { league } }: StoredLeague): number {
-  return (
-    ESTIMATED_BYTES.league +
-    ESTIMATED_BYTES.entry * league.entries.length +
-    ESTIMATED_BYTES.match * league.matches.length
-  );
 }
 
 /** Results computed from a snapshot are cached by its identity. */
@@ -49,7 +40,7 @@ function formatKey({ season, leagueId }: LeagueKey): string {
 }
 
 /**
- * Stored leagues, lineups and transactions in memory. An entry is valid while no later version has
+ * Stored leagues and their gameweeks in memory. An entry is valid while no later version has
  * been announced, which also covers an announcement that arrives during a load.
  */
 export function createLeagueCache(
@@ -57,8 +48,8 @@ export function createLeagueCache(
   notifications: NotificationListener,
 ) {
   const leagues = new LRUCache<string, StoredLeague>({
-    maxSize: MAX_LEAGUE_CACHE_BYTES,
-    sizeCalculation: estimateHeapBytes,
+    maxSize: MAX_CACHED_TEAM_COUNT,
+    sizeCalculation: ({ snapshot }) => snapshot.league.entries.length + 1,
   });
   const latestVersions = new LRUCache<string, LeagueVersion>({ max: MAX_TRACKED_VERSION_COUNT });
   const mergeLeagueLoads = createSingleFlight<StoredLeague | undefined>();
@@ -141,10 +132,10 @@ export function createLeagueCache(
       countItems: lineups => lineups.size,
     }),
 
-    getTransactions: createGameweekCache({
-      loadValue: listTransactions,
-      maxItemCount: MAX_CACHED_TRANSACTION_COUNT,
-      countItems: transactions => transactions?.length ?? 0,
+    getGameweekRecords: createGameweekCache({
+      loadValue: findGameweekRecords,
+      maxItemCount: MAX_CACHED_RECORD_COUNT,
+      countItems: ({ matches, transactions }) => matches.length + (transactions?.length ?? 0),
     }),
 
     onChange(listener: (leagueId: number) => void) {

@@ -1,9 +1,9 @@
-import { flatten } from 'es-toolkit';
+import { flatten, isNotNil } from 'es-toolkit';
 import { isLeagueIndexed } from '../../db/teamIndexRepository.js';
 import { getLeagueFreshness } from '../../domain/ingestion/leagueFreshness.js';
 import { isSettledIn, listDueEntryIds, type Lineups } from '../../domain/ingestion/lineups.js';
 import type { RequestPriority } from '../../domain/ingestion/requestAllowance.js';
-import type { LeagueSnapshot } from '../../domain/league.js';
+import type { LeagueSnapshot, LeagueWithGameweeks } from '../../domain/league.js';
 import type { SeasonSnapshot } from '../../domain/season.js';
 import { createSingleFlight } from '../../lib/singleFlight.js';
 import { createBackgroundRefreshes } from './backgroundRefreshes.js';
@@ -89,10 +89,28 @@ export function createLeagueReader(
     return cache.getLineups(key, gameweek);
   }
 
+  async function attachGameweeks(
+    snapshot: LeagueSnapshot,
+    gameweeks: number[],
+  ): Promise<LeagueWithGameweeks> {
+    const key = { season: snapshot.season, leagueId: snapshot.league.id };
+    const records = await Promise.all(gameweeks.map(id => cache.getGameweekRecords(key, id)));
+    // Standings from before a settlement must not be combined with matches from after it.
+    const hasChanged = records.some(({ version }) => version > snapshot.version);
+    const current = hasChanged ? ((await cache.reloadLeague(key))?.snapshot ?? snapshot) : snapshot;
+    const transactionLists = records.map(record => record.transactions);
+    return {
+      transactions: transactionLists.every(isNotNil) ? flatten(transactionLists) : null,
+      ...current,
+      league: { matches: flatten(records.map(record => record.matches)), ...current.league },
+    };
+  }
+
   const resolveEntry = createEntryResolver(context, getLeagueOfSeason);
 
   return {
     getLineups,
+    attachGameweeks,
 
     async getLeague(leagueId) {
       const { snapshot: season } = await seasonReader.getSeason();
@@ -102,17 +120,6 @@ export function createLeagueReader(
     async getLeagueByEntry(entryId) {
       const { snapshot: season } = await seasonReader.getSeason();
       return resolveEntry(season, entryId);
-    },
-
-    async attachTransactions(snapshot, gameweeks) {
-      const key = { season: snapshot.season, leagueId: snapshot.league.id };
-      const lists = await Promise.all(
-        gameweeks.map(gameweek => cache.getTransactions(key, gameweek)),
-      );
-      return {
-        transactions: lists.every(list => list !== null) ? flatten(lists) : null,
-        ...snapshot,
-      };
     },
 
     onLeagueChange: listener => cache.onChange(listener),

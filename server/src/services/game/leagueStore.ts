@@ -4,7 +4,7 @@ import { insertFeedEvents } from '../../db/feedEventRepository.js';
 import { isLeagueFollowed } from '../../db/followedLeagueRepository.js';
 import {
   announceNextVersion,
-  findLeagueWithTransactions,
+  findLeagueWithGameweeks,
   listLineups,
   lockLeague,
   saveLeague,
@@ -66,7 +66,7 @@ export function createLeagueStore({ database, clock }: IngestionContext, cache: 
     responses: LeagueResponses,
   ): Promise<StoredLeague> {
     await lockLeague(transaction, key);
-    const previous = await findLeagueWithTransactions(transaction, key);
+    const previous = await findLeagueWithGameweeks(transaction, key);
     if (previous && isFromLaterPhase(previous, season)) {
       return previous;
     }

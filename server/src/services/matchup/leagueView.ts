@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { ApplicationError } from '../../domain/errors.js';
 import type { LiveForecast } from '../../domain/forecast/liveForecast.js';
 import type { LeagueSnapshot, Lineup } from '../../domain/league.js';
@@ -70,7 +71,7 @@ async function loadExpectedGameweek(leagueReader: LeagueReader, source: LeagueVi
     lastPickedGameweek === null
       ? new Map<number, Lineup>()
       : await leagueReader.getLineups(leagueSnapshot.league.id, lastPickedGameweek);
-  const league = await leagueReader.attachTransactions(leagueSnapshot, [gameweek]);
+  const league = await leagueReader.attachGameweeks(leagueSnapshot, [gameweek]);
   const lineups = leagueSnapshot.league.entries.map(({ entryId }) =>
     getExpectedLineup({
       entryId,
@@ -93,7 +94,9 @@ async function loadTableBefore(
     return [];
   }
   if (leagueSnapshot.league.scoring === 'h2h') {
-    return getHeadToHeadTableBefore(leagueSnapshot.league, gameweek);
+    const gameweeksSince = range(gameweek, (leagueSnapshot.standingsGameweek ?? 0) + 1);
+    const { league } = await leagueReader.attachGameweeks(leagueSnapshot, gameweeksSince);
+    return getHeadToHeadTableBefore(league, gameweek);
   }
   const interveningGameweeks = await Promise.all(
     listInterveningGameweeks(leagueSnapshot, gameweek).map(id =>
@@ -113,13 +116,13 @@ export async function loadLeagueView(
   const { season, leagueSnapshot, gameweek } = source;
   const isExpectedLineup = gameweek > (getLastPickedGameweek(source) ?? 0);
   const loadGameweek = isExpectedLineup ? loadExpectedGameweek : loadPickedGameweek;
-  const [{ progress, lineups }, tableBefore, { transactions }] = await Promise.all([
+  const [{ progress, lineups }, tableBefore, { league, transactions }] = await Promise.all([
     loadGameweek(leagueReader, source),
     loadTableBefore(leagueReader, source),
-    leagueReader.attachTransactions(leagueSnapshot, [gameweek]),
+    leagueReader.attachGameweeks(leagueSnapshot, [gameweek]),
   ]);
 
-  const matches = leagueSnapshot.league.matches.filter(match => match.gameweek === gameweek);
+  const matches = league.matches.filter(match => match.gameweek === gameweek);
   const scores = scoreLeague({ matches, lineups }, progress);
   const liveForecast = getLiveForecast(season, getSharedProgress(season, gameweek));
   return {

@@ -72,7 +72,7 @@ export function createPlayerService(seasonReader: SeasonReader, leagueReader: Le
     leagueSnapshot: LeagueSnapshot,
   ): Promise<MarketContext> {
     const gameweeks = compact([leagueSnapshot.processedWaiverGameweek]);
-    const league = await leagueReader.attachTransactions(leagueSnapshot, gameweeks);
+    const league = await leagueReader.attachGameweeks(leagueSnapshot, gameweeks);
     const market = buildLeagueMarket(league, getForecast(snapshot));
     return { snapshot, updatedAt, market };
   }

@@ -1,5 +1,5 @@
 import { ApplicationError } from '../../domain/errors.js';
-import type { LeagueWithTransactions } from '../../domain/league.js';
+import type { LeagueWithGameweeks } from '../../domain/league.js';
 import { getLeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
 import { buildWaiverRound, type WaiverRound } from '../../domain/waivers/waiverRound.js';
 import type { LeagueReader, SeasonReader, SeasonState } from '../game/gameReader.js';
@@ -14,7 +14,7 @@ export interface WaiverRoundQuery {
 }
 
 export interface WaiverRoundResult extends SeasonState {
-  leagueSnapshot: LeagueWithTransactions;
+  leagueSnapshot: LeagueWithGameweeks;
   defaultGameweek: number;
   round: WaiverRound;
 }
@@ -37,7 +37,7 @@ export function createWaiverService(seasonReader: SeasonReader, leagueReader: Le
         key: `waivers:${formatDataVersion(snapshot, leagueSnapshot)}:${gameweekId}`,
         async loadResult() {
           const gameweekIds = [gameweekId - 1, gameweekId];
-          const league = await leagueReader.attachTransactions(leagueSnapshot, gameweekIds);
+          const league = await leagueReader.attachGameweeks(leagueSnapshot, gameweekIds);
           const previousProgress = getSharedProgress(snapshot, gameweekId - 1);
           const round = buildWaiverRound(snapshot.status, league, gameweek, previousProgress);
           return { snapshot, updatedAt, leagueSnapshot: league, defaultGameweek, round };

@@ -48,7 +48,10 @@ describe.each(SEASONS)('the recorded season of league $leagueId', season => {
     const infrastructure = { ...server.infrastructure, metrics: new Registry() };
     const { seasonReader, leagueReader } = createGameModule({ infrastructure });
     const { snapshot } = await seasonReader.getSeason();
-    const { league } = await leagueReader.getLeague(leagueId);
+    const { league } = await leagueReader.attachGameweeks(
+      await leagueReader.getLeague(leagueId),
+      gameweeks,
+    );
 
     for (const gameweek of gameweeks) {
       const storedLineups = await leagueReader.getLineups(leagueId, gameweek);

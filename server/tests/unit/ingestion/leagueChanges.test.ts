@@ -6,7 +6,7 @@ import {
   shouldDiscardLeague,
   type LeagueResponses,
 } from '../../../src/domain/ingestion/leagueChanges.js';
-import type { LeagueWithTransactions } from '../../../src/domain/league.js';
+import type { LeagueWithGameweeks } from '../../../src/domain/league.js';
 import {
   buildEntry,
   buildLeague,
@@ -98,7 +98,7 @@ describe('shouldDiscardLeague', () => {
     transactions: [buildTransaction()],
   });
 
-  function isDiscarded(changes: Partial<LeagueWithTransactions>, storedAgeMs = 0) {
+  function isDiscarded(changes: Partial<LeagueWithGameweeks>, storedAgeMs = 0) {
     const stored = {
       snapshot,
       readAt: new Date(0).toISOString(),

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { LeagueWithTransactions } from '../../../src/domain/league.js';
+import type { LeagueWithGameweeks } from '../../../src/domain/league.js';
 import { getExpectedLineup } from '../../../src/domain/matchup/expectedLineup.js';
 import {
   buildLeagueSnapshot,
@@ -27,10 +27,7 @@ const { players } = buildSeasonSnapshot({
   ],
 });
 
-function listExpectedIds(
-  overrides: Partial<LeagueWithTransactions>,
-  { hasLastLineup = true } = {},
-) {
+function listExpectedIds(overrides: Partial<LeagueWithGameweeks>, { hasLastLineup = true } = {}) {
   return getExpectedLineup({
     entryId: 1,
     gameweek: 2,

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { LeagueWithTransactions } from '../../../src/domain/league.js';
+import type { LeagueWithGameweeks } from '../../../src/domain/league.js';
 import { buildLeagueMarket } from '../../../src/domain/players/leagueMarket.js';
 import { getForecast } from '../../../src/services/forecast/forecastCache.js';
 import {
@@ -12,7 +12,7 @@ import { buildSeasonSnapshot } from '../../support/seasonBuilders.js';
 const PLAYER_ID = 7;
 
 /** The player's status after the waivers for gameweek 2 have been processed. */
-function getStatus(league: Partial<LeagueWithTransactions>) {
+function getStatus(league: Partial<LeagueWithGameweeks>) {
   const snapshot = buildLeagueSnapshot({ processedWaiverGameweek: 2, ...league });
   return buildLeagueMarket(snapshot, getForecast(buildSeasonSnapshot())).getStatus(PLAYER_ID);
 }

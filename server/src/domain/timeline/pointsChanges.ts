@@ -54,13 +54,16 @@ function listStatChanges(before: ScoredPick | undefined, after: ScoredPick): Pic
   });
 }
 
+export function findReplacedPlayer(lineup: ScoredLineup, substitute: Player): Player | null {
+  const autoSub = lineup.autoSubs.find(sub => sub.inPlayerId === substitute.id);
+  return lineup.picks.find(pick => pick.player.id === autoSub?.outPlayerId)?.player ?? null;
+}
+
 function createAutoSubChange(lineup: ScoredLineup, { player, points }: ScoredPick): PickChange {
-  const autoSub = lineup.autoSubs.find(sub => sub.inPlayerId === player.id);
-  const outPick = lineup.picks.find(pick => pick.player.id === autoSub?.outPlayerId);
   return {
     kind: 'autoSub',
     player,
-    replacedPlayer: outPick?.player ?? null,
+    replacedPlayer: findReplacedPlayer(lineup, player),
     value: 1,
     isReversal: false,
     points,

@@ -8,7 +8,7 @@ import {
 } from '../matchup/leagueScores.js';
 import type { IsoInstant } from '../season.js';
 import { listScoringFrames, scoreFrame, type GameweekHistory } from './gameweekFrames.js';
-import { listPointsChanges, type PointsChange } from './pointsChanges.js';
+import { findReplacedPlayer, listPointsChanges, type PointsChange } from './pointsChanges.js';
 
 export interface TimelineItem extends PointsChange {
   /** Null for points scored before the first observation. */
@@ -52,6 +52,18 @@ function listFrameItems(before: MatchupFrame | undefined, after: MatchupFrame): 
   });
 }
 
+/** A later or official sub can pair the same substitute with another starter, for no points. */
+function applyCurrentPairing(item: TimelineItem, { team, opponent }: TeamMatchup): TimelineItem {
+  const lineup = item.entryId === team.entryId ? team : opponent;
+  if (item.kind !== 'autoSub' || !lineup) {
+    return item;
+  }
+  return {
+    ...item,
+    replacedPlayer: findReplacedPlayer(lineup, item.player) ?? item.replacedPlayer,
+  };
+}
+
 /** Each points change that led to `current`, oldest first. */
 export function buildTimeline(
   history: GameweekHistory,
@@ -67,5 +79,7 @@ export function buildTimeline(
   // No observation holds the official subs, so the current state is the last frame.
   const lastSeenAt = history.observations.at(-1)?.observedAt ?? null;
   const frames = [...observedFrames, { ...current, seenAt: lastSeenAt }];
-  return frames.flatMap((frame, index) => listFrameItems(frames[index - 1], frame));
+  return frames
+    .flatMap((frame, index) => listFrameItems(frames[index - 1], frame))
+    .map(item => applyCurrentPairing(item, current));
 }

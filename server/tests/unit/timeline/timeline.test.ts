@@ -145,6 +145,17 @@ describe('buildTimeline', () => {
     expect(items.at(-1)).toMatchObject({ player: { id: getPlayerIdAtSlot(14) }, teamScore: 6 });
   });
 
+  it('pairs each substitute with the starter that he officially replaced', () => {
+    const polls = [{ team: { 6: ABSENT, 7: ABSENT, 13: ON_PITCH, 14: SCORER } }];
+
+    const items = listItems(polls, [buildSubstitution(7, 13), buildSubstitution(6, 14)]);
+
+    expect(items).toMatchObject([
+      { player: { id: getPlayerIdAtSlot(13) }, replacedPlayer: { id: getPlayerIdAtSlot(7) } },
+      { player: { id: getPlayerIdAtSlot(14) }, replacedPlayer: { id: getPlayerIdAtSlot(6) } },
+    ]);
+  });
+
   it('removes the points of a fixture that leaves the gameweek', () => {
     const items = listItems([{ team: { 6: SCORER } }, { team: { 6: [] } }]);
 

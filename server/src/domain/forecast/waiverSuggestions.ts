@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import type { Ownership, Substitution } from '../league.js';
 import { POSITIONS } from '../season.js';
 import type { Forecast } from './forecast.js';
@@ -59,7 +60,8 @@ function suggestSwaps(
         inPlayerId: incoming.player.id,
         outPlayerId: outgoing.player.id,
         fallbackPlayerId: fallback?.player.id ?? null,
-        projectedGain: incoming.projectedPoints - outgoing.projectedPoints,
+        // Rounded first, so that it equals the difference between the two displayed projections.
+        projectedGain: round(incoming.projectedPoints, 1) - round(outgoing.projectedPoints, 1),
         reason: explainSwap(forecast, incoming, outgoing),
       });
     }

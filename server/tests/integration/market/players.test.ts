@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { DEMO_ENTRY_ID, LEAGUE_IDS } from '../../../dev/simulator/leagues/leagueCatalog.js';
 import {
@@ -136,5 +137,14 @@ describe('GET /teams/{entryId}', () => {
 
     expect(toIdSet(server.feed.listFreeAgents(leagueId))).toContain(suggestions[0]?.inPlayer.id);
     expect(toIdSet(server.feed.getSquad(DEMO_ENTRY_ID))).toContain(suggestions[0]?.outPlayer.id);
+  });
+
+  it('gives each suggestion the difference between its two projections as its gain', async () => {
+    const { suggestions } = await server.api.call(listSuggestionsContract, { params });
+
+    const differences = suggestions.map(({ inPlayer, outPlayer }) =>
+      round(inPlayer.projectedPoints - outPlayer.projectedPoints, 1),
+    );
+    expect(suggestions.map(suggestion => suggestion.projectedGain)).toEqual(differences);
   });
 });

@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { getOutlookPoints } from '../../../src/domain/forecast/outlook.js';
 import { suggestWaivers } from '../../../src/domain/forecast/waiverSuggestions.js';
@@ -52,7 +53,8 @@ describe('suggestWaivers', () => {
     const [suggestion] = suggestForSquad([UNUSED]);
 
     expect(suggestion?.projectedGain).toBe(
-      getOutlookPoints(forecast, BEST_FREE_AGENT.id) - getOutlookPoints(forecast, UNUSED.id),
+      round(getOutlookPoints(forecast, BEST_FREE_AGENT.id), 1) -
+        round(getOutlookPoints(forecast, UNUSED.id), 1),
     );
   });
 

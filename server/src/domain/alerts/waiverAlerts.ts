@@ -68,10 +68,9 @@ function buildWaiverResultsAlert(results: WaiverResults, entryId: number): TeamA
   if (wonClaims.length + lostClaims.length === 0) {
     const ownSummary =
       ownClaims.length > 0 ? 'None of your claims went through.' : 'You made no claims.';
-    return {
-      ...alert,
-      body: `${ownSummary} The league made ${formatCount(signings.length, 'signing')}.`,
-    };
+    const signingCount =
+      signings.length > 0 ? formatCount(signings.length, 'signing') : 'no signings';
+    return { ...alert, body: `${ownSummary} The league made ${signingCount}.` };
   }
 
   const getName = (playerId: number) => players.get(playerId)?.name ?? 'a new player';

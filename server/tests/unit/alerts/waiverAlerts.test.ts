@@ -44,6 +44,12 @@ it("summarises the league's round for a team without claims", () => {
   ]);
 });
 
+it('says so when the round had no signings', () => {
+  expect(detectResults([])).toMatchObject([
+    { body: 'You made no claims. The league made no signings.' },
+  ]);
+});
+
 it('gives no details for a league without transactions', () => {
   expect(detectResults(null)).toMatchObject([
     { title: 'Waivers are in', body: 'Gameweek 2 claims have been processed.' },

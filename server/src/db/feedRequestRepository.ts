@@ -4,6 +4,9 @@ import type { RequestAllowance, RequestPriority } from '../domain/ingestion/requ
 import type { Database } from './database.js';
 import { feedRequestGrants as grants } from './schema/seasons.js';
 
+/** One second, plus a margin for the varying delay between a permit and its request's arrival. */
+export const PERMIT_LIFETIME = '1.1 seconds';
+
 /**
  * Resolves to the number of requests granted. The window slides, because a fixed one admits twice
  * the limit across its boundary. It uses PostgreSQL's clock: upstream counts in real time.
@@ -18,7 +21,7 @@ export function claimRequestPermits(
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('feedRequestGrants'))`);
     await transaction
       .delete(grants)
-      .where(lte(grants.grantedAt, sql`clock_timestamp() - interval '1 second'`));
+      .where(lte(grants.grantedAt, sql`clock_timestamp() - ${PERMIT_LIFETIME}::interval`));
     const counts = await transaction
       .select({ priority: grants.priority, requestCount: sum(grants.requestCount).mapWith(Number) })
       .from(grants)

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { range, sum } from 'es-toolkit';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { claimRequestPermits } from '../../../src/db/feedRequestRepository.js';
+import { claimRequestPermits, PERMIT_LIFETIME } from '../../../src/db/feedRequestRepository.js';
 import { feedRequestGrants } from '../../../src/db/schema/seasons.js';
 import {
   computeRequestAllowances,
@@ -75,7 +75,7 @@ describe('the shared rate limit of 20 requests a second', () => {
 
     await server.infrastructure.database
       .update(feedRequestGrants)
-      .set({ grantedAt: sql`clock_timestamp() - interval '1 second'` });
+      .set({ grantedAt: sql`clock_timestamp() - ${PERMIT_LIFETIME}::interval` });
 
     expect(await claimPermits('live')).toBe(20);
   });

@@ -55,7 +55,7 @@ export function createSyncEngine(dependencies: Dependencies) {
 
   async function handleAlert(alert: Alert): Promise<void> {
     await alerts.receiveAlert(alert);
-    if (alert.kind === 'watchlist') {
+    if (alert.kind === 'watchlist' || alert.kind === 'waiversProcessed') {
       await refreshOwnership();
     }
   }

@@ -35,6 +35,10 @@ export function formatPeriod(matches: readonly MatchRecord[]): string {
   return matches.length === 1 ? 'the last match' : `the last ${matches.length} matches`;
 }
 
+function formatShortPeriod(matches: readonly MatchRecord[]): string {
+  return matches.length === 1 ? 'last match' : `last ${matches.length}`;
+}
+
 function getOpponent(forecast: Forecast, clubId: number, { fixture }: FixtureForecast) {
   return forecast.clubs.get(getOpponentClubId(fixture, clubId)) ?? { name: '', shortName: '' };
 }
@@ -63,7 +67,7 @@ const describeAttackingReturns: StrengthDescriber = playerForecast => {
     assists > 0 && formatCount(assists, 'assist'),
   ]);
   return {
-    headline: `${returns.join(', ')} in last ${matches.length}`,
+    headline: `${returns.join(', ')} in ${formatShortPeriod(matches)}`,
     predicate: `has ${formatList(returns)} in ${formatPeriod(matches)}`,
   };
 };
@@ -101,7 +105,7 @@ const describeSaves: StrengthDescriber = playerForecast => {
   const saves = sumBy(matches, match => match.saves);
   return saves > MIN_SAVES_PER_MATCH * matches.length
     ? {
-        headline: `${saves} saves in last ${matches.length}`,
+        headline: `${saves} saves in ${formatShortPeriod(matches)}`,
         predicate: `made ${saves} saves in ${formatPeriod(matches)}`,
       }
     : null;
@@ -112,7 +116,7 @@ const describeChances: StrengthDescriber = playerForecast => {
   const expectedGoals = sumBy(matches, match => match.expectedGoals);
   return expectedGoals > MIN_EXPECTED_GOALS_PER_MATCH * matches.length
     ? {
-        headline: `${expectedGoals.toFixed(1)} xG in last ${matches.length}`,
+        headline: `${expectedGoals.toFixed(1)} xG in ${formatShortPeriod(matches)}`,
         predicate: `had chances worth ${expectedGoals.toFixed(1)} goals in ${formatPeriod(matches)}`,
       }
     : null;

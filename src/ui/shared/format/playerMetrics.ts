@@ -36,3 +36,8 @@ export function formatMetric(player: ListedPlayer, metric: PlayerMetric): string
 export function sortByMetric(players: ListedPlayer[], metric: PlayerMetric): ListedPlayer[] {
   return orderBy(players, [METRICS[metric].field, 'projectedPoints'], ['desc', 'desc']);
 }
+
+/** False after the season's last deadline, when nothing is left to estimate. */
+export function hasForecast({ upcoming }: ListedPlayer): boolean {
+  return upcoming.length > 0;
+}

@@ -5,14 +5,15 @@ import { RowFigure } from '@ui/shared/components/display/RowFigure';
 import { ClubShirt } from '@ui/shared/components/football/ClubShirt';
 import { PlayerBadges } from '@ui/shared/components/football/PlayerBadges';
 import { ListRow } from '@ui/shared/components/layout/ListRow';
-import { formatMetric } from '@ui/shared/format/playerMetrics';
+import { formatMetric, hasForecast } from '@ui/shared/format/playerMetrics';
 import { describePlayer } from '@ui/shared/format/players';
 import { joinDetails, joinPhrases } from '@ui/shared/format/text';
 
 export function CandidateRow({ player, onPress }: { player: ListedPlayer; onPress: () => void }) {
   const { t } = useTranslation(['compare', 'player', 'freeAgents']);
-  const caption = t('player:metrics.projected');
-  const projection = formatMetric(player, 'projected');
+  const metric = hasForecast(player) ? 'projected' : 'points';
+  const caption = t(`player:metrics.${metric}`);
+  const figure = formatMetric(player, metric);
   const details = [
     player.clubShortName,
     player.position,
@@ -25,7 +26,7 @@ export function CandidateRow({ player, onPress }: { player: ListedPlayer; onPres
         t('picker.choose', { name: describePlayer(player) }),
         ...details,
         player.isLocked && t('player:ownership.locked'),
-        `${caption} ${projection}`,
+        `${caption} ${figure}`,
       )}
       title={player.name}
       titleTrailing={
@@ -36,7 +37,7 @@ export function CandidateRow({ player, onPress }: { player: ListedPlayer; onPres
       }
       subtitle={joinDetails(...details)}
       leading={<ClubShirt clubShortName={player.clubShortName} size={32} />}
-      trailing={<RowFigure value={projection} caption={caption} />}
+      trailing={<RowFigure value={figure} caption={caption} />}
       onPress={onPress}
     />
   );

@@ -3,21 +3,29 @@ import { StyleSheet, View } from 'react-native';
 import { Typography } from '@ui/shared/components/display/Typography';
 import { ListCard } from '@ui/shared/components/layout/Card';
 import { Inline } from '@ui/shared/components/layout/Inline';
-import { formatMetric, getMetricValue, type PlayerMetric } from '@ui/shared/format/playerMetrics';
+import {
+  formatMetric,
+  getMetricValue,
+  hasForecast,
+  type PlayerMetric,
+} from '@ui/shared/format/playerMetrics';
 import { joinPhrases } from '@ui/shared/format/text';
 import { RADII, SPACING } from '@ui/shared/theme/tokens';
 import { usePalette } from '@ui/shared/theme/usePalette';
 import { OPPOSITE_SIDES, SIDE_TONES, SIDES, type PlayerPair, type Side } from '../format/sides';
 
-const METRICS: PlayerMetric[] = ['form', 'minutes', 'points', 'cleanSheet', 'projected'];
+const SEASON_METRICS: PlayerMetric[] = ['form', 'minutes', 'points'];
+const ALL_METRICS: PlayerMetric[] = [...SEASON_METRICS, 'cleanSheet', 'projected'];
 /** Splits the bar evenly when neither value is positive. */
 const MIN_BAR_WEIGHT = 1;
 const BAR_WEIGHT_PER_UNIT = 100;
 
 export function MetricBars({ players }: { players: PlayerPair }) {
+  const metrics = hasForecast(players.left) ? ALL_METRICS : SEASON_METRICS;
+
   return (
     <ListCard>
-      {METRICS.map(metric => (
+      {metrics.map(metric => (
         <MetricBar key={metric} players={players} metric={metric} />
       ))}
     </ListCard>

@@ -1,7 +1,7 @@
 import type { ListedPlayer, PlayerList } from '@data/api/types';
 import { filterByName } from '@domain/playerSearch';
 import { getSegmentEdges, type SegmentEdges } from '@ui/shared/components/layout/CardSegment';
-import { sortByMetric } from '@ui/shared/format/playerMetrics';
+import { hasForecast, sortByMetric } from '@ui/shared/format/playerMetrics';
 import { useActiveTeam } from '@ui/shared/hooks/useActiveTeam';
 import { useDataLayer } from '@ui/shared/hooks/useDataLayer';
 import { useResource, type Resource } from '@ui/shared/hooks/useResource';
@@ -21,7 +21,7 @@ function listCandidates(players: ListedPlayer[], keptPlayer: KeptPlayer, searchT
     searchText.trim() === ''
       ? others.filter(player => player.position === keptPlayer.position)
       : filterByName(others, searchText);
-  return sortByMetric(candidates, 'projected');
+  return sortByMetric(candidates, candidates.some(hasForecast) ? 'projected' : 'points');
 }
 
 export function usePickerItems(keptPlayer: KeptPlayer, searchText: string) {

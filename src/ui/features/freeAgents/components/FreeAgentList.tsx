@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ListedPlayer, PlayerList, PlayerSort } from '@data/api/types';
@@ -22,6 +22,11 @@ import type { FreeAgentFilter } from './FreeAgentsToolbar';
 const SORTS: PlayerSort[] = ['form', 'minutes', 'points', 'projected'];
 const TRAY_CLEARANCE = 60;
 
+/** Nobody has form before the season's first match. */
+function getInitialSort(players: ListedPlayer[]): PlayerSort {
+  return players.some(player => player.form > 0) ? 'form' : 'projected';
+}
+
 interface FreeAgentListProps {
   resource: Extract<Resource<PlayerList>, { status: 'ready' }>;
   filter: FreeAgentFilter;
@@ -35,11 +40,9 @@ export function FreeAgentList({ resource, filter, selection, onClearFilter }: Fr
   const { watchedPlayerIds, toggleWatch } = useWatchlist(useActiveTeam());
   const openPlayer = useOpenPlayer();
   const listRef = useRef<FlashListRef<ListedPlayer>>(null);
-  const [selectedSort, setSelectedSort] = useState<PlayerSort>('form');
-  // The controls update first; the rows follow in an interruptible render.
-  const sort = useDeferredValue(selectedSort);
-  const { position, searchText } = useDeferredValue(filter);
   const { players } = resource.data;
+  const [sort, setSort] = useState(() => getInitialSort(players));
+  const { position, searchText } = filter;
   const emptyState = players.length === 0 ? 'noPlayers' : 'noMatches';
 
   const visiblePlayers = useMemo(() => {
@@ -80,8 +83,8 @@ export function FreeAgentList({ resource, filter, selection, onClearFilter }: Fr
           <SegmentedControl
             aria-label={t('sortOrder')}
             options={SORTS.map(value => ({ value, label: t(`player:metrics.${value}`) }))}
-            value={selectedSort}
-            onChange={setSelectedSort}
+            value={sort}
+            onChange={setSort}
           />
         </View>
       }

@@ -43,6 +43,12 @@ describe('the list', () => {
     expect(listRowNames()).toEqual(['Okonkwo', 'Muñoz', 'Brandt']);
   });
 
+  it('starts with the projections while nobody has form', async () => {
+    await openFreeAgents([{ ...OKONKWO, form: 0 }]);
+
+    expect(screen.getByRole('tab', { name: 'Projected' })).toBeSelected();
+  });
+
   it('shows the sorted metric and keeps form in the row', async () => {
     await openFreeAgents();
 

@@ -34,6 +34,17 @@ it('reads a table row as one sentence', async () => {
   ).toBeOnTheScreen();
 });
 
+it('shows no score for a match before the first kickoff', async () => {
+  const match = { teamA: OTHER_TEAM, teamB: { entryId: 104, teamName: 'Dockside', score: 0 } };
+  await renderMatchup(buildMatchup({ state: 'upcoming', otherMatches: [match] }));
+
+  await pressControl('tab', 'League');
+
+  expect(screen.getByLabelText('Mill Lane against Dockside')).toHaveTextContent(
+    'Mill LanevDockside',
+  );
+});
+
 it('opens the real team of a match against the league average', async () => {
   const match = { teamA: { entryId: 0, teamName: 'League average', score: 38 }, teamB: OTHER_TEAM };
   await renderMatchup(buildMatchup({ otherMatches: [match] }), buildMatchup({ team: OTHER_TEAM }));

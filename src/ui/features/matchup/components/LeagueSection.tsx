@@ -14,7 +14,11 @@ export function LeagueSection({ matchup, onSelectTeam }: LeagueSectionProps) {
 
   return (
     <>
-      <LeagueScores matches={matchup.otherMatches} onSelectTeam={onSelectTeam} />
+      <LeagueScores
+        matches={matchup.otherMatches}
+        isUpcoming={matchup.state === 'upcoming'}
+        onSelectTeam={onSelectTeam}
+      />
       <LeagueTable
         title={t(hasProjectedStandings(matchup) ? 'league.projected' : 'league.settled')}
         scoring={matchup.scoring}

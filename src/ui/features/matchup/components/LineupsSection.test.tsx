@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import type { AutoSub } from '@data/api/types';
+import type { AutoSub, LineupPlayer } from '@data/api/types';
 import {
   buildMatchup,
   buildMatchupTeam,
@@ -24,7 +24,10 @@ function getRow(playerName: string) {
 }
 
 /** Harbour 13 for Harbour 2. */
-function buildMatchupWithAutoSub(overrides: Partial<AutoSub> = {}) {
+function buildMatchupWithAutoSub(
+  overrides: Partial<AutoSub> = {},
+  playStatus: LineupPlayer['playStatus'] = 'done',
+) {
   const autoSub = {
     outPlayerId: 10102,
     inPlayerId: 10113,
@@ -33,7 +36,7 @@ function buildMatchupWithAutoSub(overrides: Partial<AutoSub> = {}) {
     ...overrides,
   };
   return buildMatchupWithPlayers(
-    { 2: { isCounted: autoSub.provisional }, 13: { isCounted: !autoSub.provisional } },
+    { 2: { isCounted: autoSub.provisional, playStatus }, 13: { isCounted: !autoSub.provisional } },
     { autoSubs: [autoSub] },
   );
 }
@@ -132,14 +135,20 @@ describe('an auto-sub', () => {
   });
 
   it("appears only on the starter's row while it is provisional", async () => {
-    await renderMatchup(buildMatchupWithAutoSub({ provisional: true }));
+    await renderMatchup(buildMatchupWithAutoSub({ provisional: true }, 'toPlay'));
 
     expect(getRow('Harbour 2')).toHaveTextContent(/Harbour 13 comes in if needed/);
     expect(getRow('Harbour 13')).not.toHaveTextContent(/Harbour 2/);
   });
 
+  it("depends only on the substitute once the starter's match is over", async () => {
+    await renderMatchup(buildMatchupWithAutoSub({ provisional: true }, 'done'));
+
+    expect(getRow('Harbour 2')).toHaveTextContent(/Harbour 13 comes in if he plays/);
+  });
+
   it('is read with its full condition while it is provisional', async () => {
-    await renderMatchup(buildMatchupWithAutoSub({ provisional: true }));
+    await renderMatchup(buildMatchupWithAutoSub({ provisional: true }, 'toPlay'));
 
     expect(getRow('Harbour 2')).toHaveAccessibleName(/Harbour 13 comes in if he doesn't play/);
   });

@@ -46,7 +46,7 @@ describe('a head-to-head score card', () => {
 
     expect(
       screen.getByLabelText('Harbour Rovers projected 48, Kestrel Athletic projected 41'),
-    ).toHaveTextContent('48UpcomingProjected41');
+    ).toHaveTextContent('48UpcomingProjected score41');
   });
 
   it('does not say live between fixtures', async () => {

@@ -11,6 +11,7 @@ const ARROWS: Record<Substitution['kind'], { name: GlyphName; color?: ContentCol
   cameOnForNow: { name: 'arrow-up-bold', color: 'primary' },
   wentOff: { name: 'arrow-down-bold', color: 'danger' },
   provisional: { name: 'swap-vertical' },
+  awaitingSubstitute: { name: 'swap-vertical' },
 };
 
 interface SubstitutionLineProps {
@@ -29,9 +30,10 @@ export function SubstitutionLine({
 }: SubstitutionLineProps) {
   const { t } = useTranslation('matchup');
   const { kind, partnerName } = substitution;
-  const color = isAtRisk && kind === 'provisional' ? 'warning' : 'textSecondary';
-  // Half a row holds the provisional sentence only in its short form, with no arrow.
-  const isShort = kind === 'provisional' && !isFullWidth;
+  const isProvisional = kind === 'provisional' || kind === 'awaitingSubstitute';
+  const color = isAtRisk && isProvisional ? 'warning' : 'textSecondary';
+  // Half a row holds a provisional sentence only in its short form, with no arrow.
+  const isShort = isProvisional && !isFullWidth;
 
   return (
     <Inline gap="xxs" isReversed={isMirrored}>
@@ -46,7 +48,7 @@ export function SubstitutionLine({
         align={isMirrored ? 'right' : 'left'}
         numberOfLines={3}
       >
-        {isShort
+        {isShort && kind === 'provisional'
           ? t('substitution.provisionalShort', { name: partnerName })
           : describeSubstitution(substitution)}
       </Typography>

@@ -6,7 +6,7 @@ import { describePlayer, describeStat } from '@ui/shared/format/players';
 import { joinDetails, joinPhrases } from '@ui/shared/format/text';
 
 export interface Substitution {
-  kind: 'cameOn' | 'cameOnForNow' | 'wentOff' | 'provisional';
+  kind: 'cameOn' | 'cameOnForNow' | 'wentOff' | 'provisional' | 'awaitingSubstitute';
   partnerName: string;
 }
 
@@ -24,8 +24,10 @@ export function findSubstitution(
   }
   const exit = autoSubs.find(sub => sub.outPlayerId === playerId);
   if (exit) {
+    const isDone = players.some(player => player.id === playerId && player.playStatus === 'done');
+    const provisionalKind = isDone ? 'awaitingSubstitute' : 'provisional';
     return {
-      kind: exit.provisional ? 'provisional' : 'wentOff',
+      kind: exit.provisional ? provisionalKind : 'wentOff',
       partnerName: getName(exit.inPlayerId),
     };
   }

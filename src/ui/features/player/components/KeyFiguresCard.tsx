@@ -8,7 +8,7 @@ import { Typography } from '@ui/shared/components/display/Typography';
 import { ListCard } from '@ui/shared/components/layout/Card';
 import { Inline } from '@ui/shared/components/layout/Inline';
 import { ListRow } from '@ui/shared/components/layout/ListRow';
-import { formatMetric, type PlayerMetric } from '@ui/shared/format/playerMetrics';
+import { formatMetric, hasForecast, type PlayerMetric } from '@ui/shared/format/playerMetrics';
 import { joinPhrases } from '@ui/shared/format/text';
 import { SPACING } from '@ui/shared/theme/tokens';
 
@@ -30,30 +30,32 @@ export function KeyFiguresCard({ player }: { player: PlayerDetail }) {
           />
         ))}
       </Inline>
-      <ListRow
-        aria-label={joinPhrases(
-          t('projection.title'),
-          projection,
-          t('projection.period'),
-          player.featuredReason,
-        )}
-        accessibilityHint={t('freeAgents:estimates.title')}
-        title={t('projection.title')}
-        titleTrailing={<Glyph name="information-outline" size={16} />}
-        subtitle={t('projection.period')}
-        trailing={
-          <Typography variant="figureLarge" color="primary">
-            {projection}
-          </Typography>
-        }
-        onPress={() => navigation.navigate('Estimates')}
-      >
-        {player.featuredReason !== null && (
-          <Typography variant="caption" color="warning">
-            {player.featuredReason}
-          </Typography>
-        )}
-      </ListRow>
+      {hasForecast(player) && (
+        <ListRow
+          aria-label={joinPhrases(
+            t('projection.title'),
+            projection,
+            t('projection.period'),
+            player.featuredReason,
+          )}
+          accessibilityHint={t('freeAgents:estimates.title')}
+          title={t('projection.title')}
+          titleTrailing={<Glyph name="information-outline" size={16} />}
+          subtitle={t('projection.period')}
+          trailing={
+            <Typography variant="figureLarge" color="primary">
+              {projection}
+            </Typography>
+          }
+          onPress={() => navigation.navigate('Estimates')}
+        >
+          {player.featuredReason !== null && (
+            <Typography variant="caption" color="warning">
+              {player.featuredReason}
+            </Typography>
+          )}
+        </ListRow>
+      )}
     </ListCard>
   );
 }

@@ -124,6 +124,12 @@ it('shows the projection', async () => {
   expect(screen.getByLabelText(/^Projected points, 13\.0/)).toBeOnTheScreen();
 });
 
+it('omits the projection when no gameweek is left', async () => {
+  await openPlayer({ upcoming: [] });
+
+  expect(screen.queryByText('Projected points')).toBeNull();
+});
+
 it('adds the player to the watchlist', async () => {
   const { api } = await openPlayer();
 

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { Review } from '@data/api/types';
+import { isLeagueAverage } from '@ui/shared/components/football/leagueAverage';
 import { formatOrdinal, formatScorePair } from '@ui/shared/format/numbers';
 import { describeRank } from '@ui/shared/format/standings';
 
@@ -15,7 +16,8 @@ export function describeOutcome({
   standings,
 }: Review): string {
   if (opponent && result) {
-    return t(`review:outcome.${result}`, { teamName, opponentName: opponent.teamName });
+    const opponentName = isLeagueAverage(opponent) ? t('review:leagueAverage') : opponent.teamName;
+    return t(`review:outcome.${result}`, { teamName, opponentName });
   }
   const rank = formatOrdinal(standing.gameweekRank);
   return t('review:outcome.classic', { teamName, rank, teamCount: standings.length });

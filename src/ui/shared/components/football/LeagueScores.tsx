@@ -11,10 +11,16 @@ import { isLeagueAverage } from './leagueAverage';
 interface LeagueScoresProps {
   title?: string;
   matches: LeagueMatch[];
+  isUpcoming?: boolean;
   onSelectTeam: (entryId: number) => void;
 }
 
-export function LeagueScores({ title, matches, onSelectTeam }: LeagueScoresProps) {
+export function LeagueScores({
+  title,
+  matches,
+  isUpcoming = false,
+  onSelectTeam,
+}: LeagueScoresProps) {
   const { t } = useTranslation();
   if (matches.length === 0) {
     return null;
@@ -25,7 +31,7 @@ export function LeagueScores({ title, matches, onSelectTeam }: LeagueScoresProps
       {matches.map(({ teamA, teamB }) => (
         <RowFrame
           key={teamA.entryId}
-          aria-label={t('league.matchLabel', {
+          aria-label={t(isUpcoming ? 'league.upcomingMatchLabel' : 'league.matchLabel', {
             teamA: teamA.teamName,
             scoreA: teamA.score,
             teamB: teamB.teamName,
@@ -36,7 +42,7 @@ export function LeagueScores({ title, matches, onSelectTeam }: LeagueScoresProps
         >
           <SideName name={teamA.teamName} isBehind={teamA.score < teamB.score} align="right" />
           <Typography variant="figureSmall" align="center" style={styles.score}>
-            {formatScorePair(teamA.score, teamB.score)}
+            {isUpcoming ? t('league.versus') : formatScorePair(teamA.score, teamB.score)}
           </Typography>
           <SideName name={teamB.teamName} isBehind={teamB.score < teamA.score} align="left" />
         </RowFrame>

@@ -114,7 +114,7 @@ const LeagueTableRow = memo(function LeagueTableRow({
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingVertical: SPACING.xs },
-  rank: { minWidth: 16 },
+  rank: { minWidth: 20 },
   rankChange: { minWidth: 24 },
   teamName: { flex: 1 },
   totalPoints: { minWidth: 48 },

@@ -70,6 +70,8 @@ export const common = {
   },
   league: {
     matchLabel: '{{teamA}} {{scoreA}}, {{teamB}} {{scoreB}}',
+    upcomingMatchLabel: '{{teamA}} against {{teamB}}',
+    versus: 'v',
     totalPoints: 'Total',
     leaguePoints: 'Pts',
     gameweekPoints: 'GW',

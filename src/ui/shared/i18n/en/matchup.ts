@@ -61,6 +61,7 @@ export const matchup = {
     cameOnForNow: 'On for {{name}}, can change',
     wentOff: 'Replaced by {{name}}',
     provisional: "{{name}} comes in if he doesn't play",
+    awaitingSubstitute: '{{name}} comes in if\u00A0he\u00A0plays',
     provisionalShort: '{{name}} comes in if\u00A0needed',
   },
   timeline: {

@@ -7,6 +7,7 @@ export const review = {
     L: '{{teamName}} lost to {{opponentName}}',
     classic: '{{teamName}} came {{rank}} of {{teamCount}}',
   },
+  leagueAverage: 'the league average',
   gameweekRank: '{{rank}} this gameweek',
   provisional: 'Provisional until bonus points are confirmed',
   topScorer: 'Top scorer',

@@ -70,7 +70,7 @@ describe('the shared rate limit of 20 requests a second', () => {
     expect(await claimPermits('teamIndex')).toBe(0);
   });
 
-  it('frees a request one second after granting it', async () => {
+  it('frees a request when its permit expires', async () => {
     await claimPermits('live');
 
     await server.infrastructure.database

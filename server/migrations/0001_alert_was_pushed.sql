@@ -1,1 +1,0 @@
-ALTER TABLE "alert_log" ADD COLUMN "was_pushed" boolean DEFAULT false NOT NULL;

@@ -1,1 +1,0 @@
-ALTER TABLE "leagues" ADD COLUMN "read_season_version" integer DEFAULT 0 NOT NULL;

@@ -1,1 +1,0 @@
-ALTER TABLE "leagues" ALTER COLUMN "transactions" SET DATA TYPE jsonb;

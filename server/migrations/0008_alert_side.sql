@@ -1,1 +1,0 @@
-ALTER TABLE "alert_log" ADD COLUMN "is_about_opponent" boolean DEFAULT false NOT NULL;

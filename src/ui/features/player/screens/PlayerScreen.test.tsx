@@ -66,7 +66,7 @@ it('states the chance of playing once', async () => {
 it('shows an available player without a notice', async () => {
   await openPlayer({ status: 'available', news: '' });
 
-  expect(screen.getByText('Available')).toBeOnTheScreen();
+  expect(screen.getByText('Fit to play')).toBeOnTheScreen();
   expect(screen.queryByRole('alert')).toBeNull();
 });
 

@@ -24,7 +24,7 @@ export const common = {
   scoring: { h2h: 'Head-to-head', classic: 'Classic' },
   position: { GK: 'Goalkeeper', DEF: 'Defender', MID: 'Midfielder', FWD: 'Forward' },
   playerStatus: {
-    available: 'Available',
+    available: 'Fit to play',
     doubtful: 'Doubtful',
     injured: 'Injured',
     suspended: 'Suspended',

@@ -143,6 +143,15 @@ it("opens the account's team on a new phone", async () => {
   expect(screen.getByRole('button', { name: /^Harbour Rovers.*Switch team/ })).toBeOnTheScreen();
 });
 
+it('leads from an account without teams to the team search', async () => {
+  await renderApp({ teams: [], accountEmail: 'sam@example.com' });
+  await pressButton(/Manage account/);
+
+  await pressButton('Connect a team');
+
+  expect(screen.getByPlaceholderText('Team name')).toBeOnTheScreen();
+});
+
 describe('with more than 5 teams in total', () => {
   async function signInPastLimit() {
     const accountProfile = buildProfile({ teams: buildTeams(5) });

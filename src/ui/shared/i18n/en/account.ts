@@ -9,6 +9,7 @@ export const account = {
   withoutTeams: {
     title: "You're signed in",
     message: 'Connect a team and it appears on every phone you sign in on.',
+    connect: 'Connect a team',
   },
   email: {
     title: 'Sync your teams',

@@ -144,7 +144,9 @@ it("opens the account's team on a new phone", async () => {
 });
 
 it('leads from an account without teams to the team search', async () => {
-  await renderApp({ teams: [], accountEmail: 'sam@example.com' });
+  await renderApp({ teams: [] });
+  await pressButton('Sign in');
+  await signIn();
   await pressButton(/Manage account/);
 
   await pressButton('Connect a team');

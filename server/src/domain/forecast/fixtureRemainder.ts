@@ -1,3 +1,4 @@
+import { getPerformanceStat, hasLeftPitch, isStart } from '../scoring/appearances.js';
 import { findPerformance } from '../scoring/gameweekProgress.js';
 import type {
   Fixture,
@@ -9,7 +10,6 @@ import type {
 import type { DistributionCase } from './distribution.js';
 import type { EventRates } from './eventRates.js';
 import type { FixtureForecast, Forecast } from './forecast.js';
-import { getPerformanceStat, isStart } from './matchHistory.js';
 import {
   getMinutesLeft,
   listBenchScenarios,
@@ -19,9 +19,6 @@ import {
 } from './playingTime.js';
 import { type MatchProgress, NO_PROGRESS, projectDistribution } from './pointSources.js';
 import type { SquadRole } from './squadRole.js';
-
-/** The minutes of players on the pitch can trail the fixture's clock by this much. */
-const CLOCK_TOLERANCE_MINUTES = 3;
 
 /** They do not change before kickoff, so every poll and timeline frame shares them. */
 const preMatchCases = new WeakMap<FixtureForecast, DistributionCase[]>();
@@ -37,12 +34,10 @@ function listInPlayScenarios(
   performance: FixturePerformance,
   clockMinute: number,
 ): MinutesScenario[] {
-  const hasStarted = isStart(stats, performance);
-  const isSubstituted = hasStarted && performance.minutes < clockMinute - CLOCK_TOLERANCE_MINUTES;
-  if (isSubstituted || getPerformanceStat(performance, 'redCards') > 0) {
+  if (hasLeftPitch(stats, performance, clockMinute)) {
     return [{ probability: 1, minutes: 0 }];
   }
-  return hasStarted
+  return isStart(stats, performance)
     ? listStarterScenarios(role, clockMinute)
     : [{ probability: 1, minutes: getMinutesLeft(clockMinute) }];
 }

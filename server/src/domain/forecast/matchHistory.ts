@@ -1,4 +1,5 @@
-import type { Fixture, FixturePerformance, PlayerGameweek, StatName } from '../season.js';
+import { getPerformanceStat, isStart } from '../scoring/appearances.js';
+import type { Fixture, FixturePerformance, PlayerGameweek } from '../season.js';
 import type { GameweekResults } from './forecastInput.js';
 import { type ExpectedGoals, type GoalsModel, predictGoals } from './goalsModel.js';
 
@@ -34,17 +35,6 @@ const MISSED_MATCH: MatchRecord = {
   yellowCards: 0,
   clubGoals: { scored: 0, conceded: 0 },
 };
-
-export function getPerformanceStat(performance: FixturePerformance, stat: StatName): number {
-  return performance.statLines.find(line => line.stat === stat)?.value ?? 0;
-}
-
-/** Starts are counted per gameweek, so in a double they go to the longest appearances. */
-export function isStart(stats: PlayerGameweek, { minutes }: FixturePerformance): boolean {
-  return (
-    minutes > 0 && stats.startCount > stats.fixtures.filter(other => other.minutes > minutes).length
-  );
-}
 
 function buildMatchRecord(
   stats: PlayerGameweek,

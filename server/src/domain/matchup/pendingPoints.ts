@@ -1,11 +1,10 @@
 import { sumBy } from 'es-toolkit';
+import { hasLeftPitch } from '../scoring/appearances.js';
 import { findPerformance } from '../scoring/gameweekProgress.js';
 import type { ScoredLineup, ScoredPick } from '../scoring/scoredLineup.js';
 import type { FixturePerformance, ScoringRules } from '../season.js';
 
 const MAX_ACTIONS_NEEDED = 2;
-/** The feed's minutes for players on the pitch differ by up to this much. */
-const CLOCK_TOLERANCE_MINUTES = 2;
 
 interface PendingAward {
   kind: 'bonus' | 'defensiveContribution';
@@ -28,17 +27,10 @@ function findProvisionalBonus({ stats }: ScoredPick): PendingAward | null {
   return points > 0 ? { kind: 'bonus', points, actionsNeeded: null } : null;
 }
 
-/** A starter whose minutes trail the fixture's clock has left the pitch. */
 function findOngoingPerformance({ stats, fixtures }: ScoredPick): FixturePerformance | null {
   const fixture = fixtures.find(({ state }) => state === 'live');
   const performance = fixture && findPerformance(stats, fixture.id);
-  if (!performance) {
-    return null;
-  }
-  const appearanceCount = stats.fixtures.filter(({ minutes }) => minutes > 0).length;
-  const isStarter = stats.startCount >= appearanceCount;
-  const minutesBehindClock = (fixture.minute ?? 0) - performance.minutes;
-  return isStarter && minutesBehindClock > CLOCK_TOLERANCE_MINUTES ? null : performance;
+  return performance && !hasLeftPitch(stats, performance, fixture.minute ?? 0) ? performance : null;
 }
 
 function findDefensiveContribution(pick: ScoredPick, rules: ScoringRules): PendingAward | null {

@@ -10,6 +10,10 @@ import {
 import { STANDARD_RULES } from '../../support/seasonBuilders.js';
 
 const SLOTS = { goalkeeper: 1, defender: 2, midfielder: 6, benchDefender: 13 };
+const SENT_OFF: Appearance = {
+  ...PLAYING,
+  statLines: [{ stat: 'redCards', value: 1, points: -3 }],
+};
 
 function listPendingPointsFor(slot: number, appearance: Appearance) {
   return listPendingPoints([buildScoredLineup({ slots: { [slot]: appearance } })], STANDARD_RULES);
@@ -45,6 +49,7 @@ describe('listPendingPoints', () => {
     ['has reached the threshold', SLOTS.defender, { ...PLAYING, defensiveActionCount: 10 }],
     ['has finished', SLOTS.defender, { ...PLAYED, defensiveActionCount: 9 }],
     ['was taken off', SLOTS.defender, { ...PLAYING, fixtureMinute: 60, defensiveActionCount: 9 }],
+    ['was sent off', SLOTS.defender, { ...SENT_OFF, defensiveActionCount: 9 }],
     ['does not count', SLOTS.benchDefender, { ...PLAYING, defensiveActionCount: 9 }],
     ['is a goalkeeper', SLOTS.goalkeeper, { ...PLAYING, defensiveActionCount: 9 }],
   ])('omits a player who %s', (_description, slot, appearance) => {

@@ -1,9 +1,7 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { z } from 'zod';
+import { startHttpListener } from './httpListener.js';
 
-const HOST = '127.0.0.1';
 const MAX_NOTIFICATIONS_PER_REQUEST = 100;
 
 const notificationSchema = z.looseObject({
@@ -57,13 +55,11 @@ export async function startMockGateway() {
     }
     response.json({ success: 'ok', counts: notifications.length, logs });
   });
-  const server = app.listen(0, HOST);
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+  const listener = await startHttpListener(app);
 
   return {
     /** The value for PUSH_GATEWAY_URL. */
-    url: `http://${HOST}:${port}`,
+    url: listener.url,
     /** The notifications of every well-formed request, failed ones included. */
     requests,
     acceptedNotifications,
@@ -82,9 +78,6 @@ export async function startMockGateway() {
       currentOutage = outage;
     },
 
-    async stop() {
-      server.closeAllConnections();
-      await once(server.close(), 'close');
-    },
+    stop: listener.stop,
   };
 }

@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit';
 import type { RequestAllowance, RequestPriority } from '../domain/ingestion/requestAllowance.js';
 import type { Database } from './database.js';
 import { feedRequestGrants as grants } from './schema/seasons.js';
+import { acquireTransactionLock } from './transactionLock.js';
 
 /** One second, plus a margin for the varying delay between a permit and its request's arrival. */
 export const PERMIT_LIFETIME = '1.1 seconds';
@@ -18,7 +19,7 @@ export function claimRequestPermits(
   { maxTotalCount, maxOwnCount }: RequestAllowance,
 ): Promise<number> {
   return database.transaction(async transaction => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('feedRequestGrants'))`);
+    await acquireTransactionLock(transaction, 'feedRequestGrants');
     await transaction
       .delete(grants)
       .where(lte(grants.grantedAt, sql`clock_timestamp() - ${PERMIT_LIFETIME}::interval`));

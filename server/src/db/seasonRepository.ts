@@ -11,6 +11,7 @@ import type { Fixture, GameweekStats } from '../domain/season.js';
 import type { Database } from './database.js';
 import { defineTopic } from './notifications.js';
 import { gameweekStats, liveObservations, seasons } from './schema/seasons.js';
+import { acquireTransactionLock } from './transactionLock.js';
 
 export const seasonUpdatedTopic = defineTopic<null>('seasonUpdated');
 
@@ -21,7 +22,7 @@ export interface SeasonVersion {
 
 /** Serialises season writers until `transaction` ends. */
 export async function lockSeasons(transaction: Database): Promise<void> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('seasons'))`);
+  await acquireTransactionLock(transaction, 'seasons');
 }
 
 async function listChangedGameweekStats(

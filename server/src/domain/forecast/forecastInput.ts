@@ -64,7 +64,7 @@ function getDepthIndex({ draftRank }: Player, rivals: Player[]): number | null {
   ).length;
 }
 
-function selectProfiles(players: Player[]): PlayerAttributes[] {
+function selectPlayerAttributes(players: Player[]): PlayerAttributes[] {
   const groups = groupBy(players, player => `${player.clubId}:${player.position}`);
   return Object.values(groups).flatMap(rivals =>
     rivals.map(player => ({
@@ -97,7 +97,7 @@ export function selectForecastInput(
     gameweeks,
     rules: snapshot.rules,
     clubs: snapshot.clubs,
-    players: selectProfiles([...snapshot.players.values()]),
+    players: selectPlayerAttributes([...snapshot.players.values()]),
     schedule: snapshot.fixtures.map(fixture => pick(fixture, SCHEDULE_FIELDS)),
     results: [...snapshot.gameweekStats.values()]
       .filter(stats => stats.gameweek < firstGameweek)

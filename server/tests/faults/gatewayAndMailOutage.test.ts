@@ -28,17 +28,20 @@ async function waitForPushAttempt({ pushToken }: DeviceClient) {
 }
 
 describe('after a gateway outage', () => {
-  it.each([503, 'connectionReset'] as const)('a goal that met %s is pushed once', async outage => {
-    const device = await followTeam(server);
-    deployment.gateway.setOutage(outage);
-    deployment.feed.scoreGoalForEntry(DEMO_ENTRY_ID);
-    await waitForPushAttempt(device);
+  it.each([503, 'connectionReset'] as const)(
+    'a goal that failed with %s is pushed once',
+    async outage => {
+      const device = await followTeam(server);
+      deployment.gateway.setOutage(outage);
+      deployment.feed.scoreGoalForEntry(DEMO_ENTRY_ID);
+      await waitForPushAttempt(device);
 
-    deployment.gateway.setOutage(null);
-    await waitForAlerts(deployment);
+      deployment.gateway.setOutage(null);
+      await waitForAlerts(deployment);
 
-    expect(await listAlertKinds(deployment, device)).toEqual(ONE_GOAL);
-  });
+      expect(await listAlertKinds(deployment, device)).toEqual(ONE_GOAL);
+    },
+  );
 
   it('a goal that expired meanwhile stays in the inbox and is not pushed', async () => {
     const device = await followTeam(server);

@@ -130,11 +130,17 @@ it("pushes one auto-sub when a starter's fixture ends without him", async () => 
 });
 
 describe('full time', () => {
-  it('links to the review and says that the result is provisional', async () => {
+  it('links to the review', async () => {
     await server.advanceTo('fullTime');
 
     const [alert] = await listAlerts(device, 'fullTime');
     expect(alert?.link).toBe(`draftside://team/${DEMO_ENTRY_ID}/review/21`);
+  });
+
+  it('says that the result is provisional', async () => {
+    await server.advanceTo('fullTime');
+
+    const [alert] = await listAlerts(device, 'fullTime');
     expect(alert?.body).toContain('Provisional');
   });
 

@@ -48,9 +48,24 @@ describe('watchlist', () => {
     return device.call(addWatchItemContract, { body: { leagueId: LEAGUE_ID, playerId } });
   }
 
-  it('pushes to the watcher alone when a free agent is picked up, and delists him', async () => {
+  it('pushes to the watcher alone when a free agent is picked up', async () => {
     const playerId = selectFreeAgentId();
     await followTeams(server);
+    await watchPlayer(playerId);
+
+    server.feed.signFreeAgent({ entryId: RIVAL_ENTRY_ID, inPlayerId: playerId });
+    await server.poll();
+
+    expect(server.pushSender.pushes).toMatchObject([
+      {
+        token: { deviceId: device.deviceId },
+        payload: { kind: 'watchlist', playerIds: [playerId] },
+      },
+    ]);
+  });
+
+  it('removes a watched player from the free agents when he is picked up', async () => {
+    const playerId = selectFreeAgentId();
     await watchPlayer(playerId);
 
     server.feed.signFreeAgent({ entryId: RIVAL_ENTRY_ID, inPlayerId: playerId });
@@ -59,12 +74,6 @@ describe('watchlist', () => {
     const { players } = await server.api.call(listPlayersContract, {
       query: { leagueId: LEAGUE_ID },
     });
-    expect(server.pushSender.pushes).toMatchObject([
-      {
-        token: { deviceId: device.deviceId },
-        payload: { kind: 'watchlist', playerIds: [playerId] },
-      },
-    ]);
     expect(players.map(player => player.id)).not.toContain(playerId);
   });
 

@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { ENTRY_IDS } from '../../../dev/simulator/leagues/leagueCatalog.js';
 import { HOUR_MS } from '../../../src/domain/durations.js';
-import { getMatchupContract } from '../../../src/http/contracts/matchup.js';
 import { registerDeviceWithTeams } from '../../support/deviceActions.js';
+import { fetchMatchup } from '../../support/matchupRequests.js';
 import { openSocket } from '../../support/socketClient.js';
 import { startTestServer, type TestServer } from '../../support/testServer.js';
 
@@ -22,10 +22,6 @@ async function openSubscribedSocket() {
   return { ...socket, initialMatchup };
 }
 
-function fetchMatchup() {
-  return server.api.call(getMatchupContract, { params: { entryId } });
-}
-
 async function pollGoal() {
   server.feed.scoreGoalForEntry(entryId);
   await server.poll();
@@ -35,7 +31,7 @@ describe('matchup subscription', () => {
   it('starts with the same matchup as GET /matchup, without a credential', async () => {
     const { initialMatchup } = await openSubscribedSocket();
 
-    expect(initialMatchup).toEqual(await fetchMatchup());
+    expect(initialMatchup).toEqual(await fetchMatchup(server, entryId));
   });
 
   it('sends the new score to every subscriber after a goal', async () => {
@@ -99,7 +95,7 @@ describe('matchup subscription', () => {
 
     await server.poll();
 
-    const { team: strangerTeam } = await fetchMatchup();
+    const { team: strangerTeam } = await fetchMatchup(server, entryId);
     const messages = await socket.collectMessages('matchup');
     expect(messages.map(({ matchup }) => matchup.team.teamName)).not.toContain(
       strangerTeam.teamName,

@@ -35,7 +35,7 @@ describe('per-IP limits at RATE_LIMIT_PER_MINUTE=20', () => {
     expect(response.status).toBe(200);
   });
 
-  it('refuses the second code in an hour, even for another address', async () => {
+  it('refuses the second code in an hour, even for another email address', async () => {
     await server.api.call(requestCodeContract, { body: { email: createEmail() } });
 
     const error = await server.api.callExpectingError(requestCodeContract, {

@@ -91,7 +91,7 @@ describe('after a deadline', () => {
 });
 
 describe('after waivers', () => {
-  it('a followed league is read once', async () => {
+  it('a followed league raises one leagueWaiversRead event', async () => {
     const { server } = await startWithLinkedTeams('beforeWaivers');
 
     await server.advanceTo('beforeKickoff');

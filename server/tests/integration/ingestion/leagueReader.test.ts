@@ -115,7 +115,7 @@ describe('a stored league', () => {
   });
 
   it.each<FeedFault>([OUTAGE, { kind: 'hang' }])(
-    'is served when its refresh meets %j',
+    'is served when its refresh fails with %j',
     async fault => {
       const { server, feed, leagueReader } = await startReader('final');
       const stored = await leagueReader.getLeague(LEAGUE_ID);

@@ -127,17 +127,16 @@ describe('a poll during play', () => {
     expect(await listFeedEvents(server, 'liveUpdated')).toEqual([]);
   });
 
-  it('reports the feed age and failed requests as metrics', async () => {
+  it.each([
+    ['the feed age', 'draftside_feed_age_seconds 10'],
+    ['a failed request', 'draftside_upstream_requests_total{priority="live",outcome="failure"} 1'],
+  ])('reports %s as a metric', async (_description, expectedLine) => {
     const server = await startServerAt('live');
 
     server.feed.addFault(LIVE_PATH, OUTAGE);
     await server.poll();
 
-    const metrics = await server.infrastructure.metrics.metrics();
-    expect(metrics).toContain('draftside_feed_age_seconds 10\n');
-    expect(metrics).toContain(
-      'draftside_upstream_requests_total{priority="live",outcome="failure"} 1\n',
-    );
+    expect(await server.infrastructure.metrics.metrics()).toContain(`${expectedLine}\n`);
   });
 });
 

@@ -31,12 +31,17 @@ function getFirstPlayerDetail([player]: readonly { id: number }[]) {
 }
 
 describe('GET /players', () => {
-  it('lists exactly the players who can be signed as not locked', async () => {
-    const { players } = await server.api.call(listPlayersContract, { query: { leagueId } });
+  it.each(['headToHead', 'classic', 'large'] as const)(
+    'lists as not locked exactly the players who can be signed in the %s league',
+    async leagueName => {
+      const query = { leagueId: LEAGUE_IDS[leagueName] };
 
-    const unlockedPlayers = players.filter(player => !player.isLocked);
-    expect(toIdSet(unlockedPlayers)).toEqual(toIdSet(server.feed.listFreeAgents(leagueId)));
-  });
+      const { players } = await server.api.call(listPlayersContract, { query });
+
+      const unlockedPlayers = players.filter(player => !player.isLocked);
+      expect(toIdSet(unlockedPlayers)).toEqual(toIdSet(server.feed.listFreeAgents(query.leagueId)));
+    },
+  );
 
   it('filters by position', async () => {
     const { players } = await server.api.call(listPlayersContract, {

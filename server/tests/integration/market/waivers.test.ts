@@ -16,10 +16,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-function getRound(gameweek: number) {
-  return server.api.call(getWaiverRoundContract, {
-    params: { leagueId: LEAGUE_IDS.headToHead, gameweek },
-  });
+function getRound(gameweek: number, leagueId = LEAGUE_IDS.headToHead) {
+  return server.api.call(getWaiverRoundContract, { params: { leagueId, gameweek } });
 }
 
 function getLatestRound(leagueId = LEAGUE_IDS.headToHead) {
@@ -59,16 +57,19 @@ describe('GET /waivers', () => {
     expect(await getRound(1)).toMatchObject({ impactGameweek: null, impacts: [] });
   });
 
-  it('marks exactly the won players with the waiver badge', async () => {
-    const { claims, players } = await getRound(LIVE_GAMEWEEK);
+  it.each(['headToHead', 'classic', 'large'] as const)(
+    'gives the waiver badge to exactly the players won in the %s league',
+    async leagueName => {
+      const { claims, players } = await getRound(LIVE_GAMEWEEK, LEAGUE_IDS[leagueName]);
 
-    const wonIds = claims
-      .filter(claim => claim.result === 'success')
-      .map(claim => claim.inPlayerId);
-    const markedIds = players.filter(player => player.viaWaiver).map(player => player.id);
-    expect(wonIds).not.toEqual([]);
-    expect(new Set(markedIds)).toEqual(new Set(wonIds));
-  });
+      const wonIds = claims
+        .filter(claim => claim.result === 'success')
+        .map(claim => claim.inPlayerId);
+      const markedIds = players.filter(player => player.viaWaiver).map(player => player.id);
+      expect(wonIds).not.toEqual([]);
+      expect(new Set(markedIds)).toEqual(new Set(wonIds));
+    },
+  );
 
   it('returns a processed round for a week without claims', async () => {
     expect(await getRound(GAMEWEEK_WITHOUT_CLAIMS)).toMatchObject({

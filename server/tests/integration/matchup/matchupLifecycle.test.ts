@@ -128,6 +128,7 @@ describe("when the opponent's picks cannot be read", () => {
     await fetchMatchup(server, DEMO_ENTRY_ID);
     failOpponentPicks();
     await server.advanceTo('final');
+    // The first request advances the league's version, so only the second one could be cached.
     await fetchMatchup(server, DEMO_ENTRY_ID);
     await fetchMatchup(server, DEMO_ENTRY_ID);
 

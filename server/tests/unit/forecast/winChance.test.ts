@@ -34,7 +34,7 @@ const anyProjection = fc
 function checkAllMatchups(
   check: (team: LineupProjection, opponent: LineupProjection) => void,
 ): void {
-  fc.assert(fc.property(anyProjection, anyProjection, check));
+  fc.assert(fc.property(anyProjection, anyProjection, check), { seed: 1 });
 }
 
 describe('computeWinChance', () => {

@@ -85,7 +85,7 @@ export function createLeagueReader(
     const hasStoredCopies = entryIds.every(entryId => lineups.has(entryId));
     await (hasStoredCopies
       ? outdatedRefreshes.runRefresh(`${leagueId}:${gameweek}`, loadLineups)
-      : mergeLineupLoads(`${league.version}:${gameweek}`, loadLineups));
+      : mergeLineupLoads(`${leagueId}:${league.version}:${gameweek}`, loadLineups));
     return cache.getLineups(key, gameweek);
   }
 

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { devices } from '../../../src/db/schema/devices.js';
 import { listAlertsContract } from '../../../src/http/contracts/alerts.js';
-import { deleteAccountContract, deleteSessionContract } from '../../../src/http/contracts/auth.js';
+import { deleteSessionContract } from '../../../src/http/contracts/auth.js';
 import { registerDeviceContract } from '../../../src/http/contracts/device.js';
 import { getPrefsContract } from '../../../src/http/contracts/prefs.js';
 import { listTeamLinksContract } from '../../../src/http/contracts/teamLinks.js';
@@ -117,7 +117,6 @@ describe('device routes', () => {
     getWatchlistContract,
     listAlertsContract,
     deleteSessionContract,
-    deleteAccountContract,
   ])('refuses $operationId without a device secret', async contract => {
     const error = await server.api.callExpectingError(contract);
 

@@ -11,8 +11,6 @@ import { waitUntil } from './waitUntil.js';
 /** What `listAlertKinds` gives for a goal that was neither lost nor repeated. */
 export const ONE_GOAL = { logged: ['goal'], pushed: ['goal'] };
 
-const LIVE_PATH = /^\/event\/\d+\/live$/;
-
 const pushSchema = z.object({ data: z.object({ kind: z.string() }) });
 
 /** Links a new device to the team and stores its lineups. */
@@ -47,7 +45,8 @@ export async function waitForEmptyOutbox({ database }: Deployment) {
 
 /** Waits until the feed's current live data is stored, and its alerts are raised and delivered. */
 export async function waitForAlerts(deployment: Deployment) {
-  await waitForNextRequest(deployment, LIVE_PATH);
+  // A request for an earlier gameweek comes from the backfill job, not from a poll.
+  await waitForNextRequest(deployment, `/event/${deployment.feed.getGameweek().id}/live`);
   await waitForNextRequest(deployment, '/game');
   await deployment.database.waitForNoRows('select from feed_events where processed_at is null');
   await waitForEmptyOutbox(deployment);

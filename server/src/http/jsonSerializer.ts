@@ -3,80 +3,89 @@
  * and a response copies the bytes.
  */
 
-export interface EncodedJson {
-  chunks: Buffer[];
-  unsharedByteCount: number;
-}
+import { sumBy } from 'es-toolkit';
+
+/** A Buffer is a shared row, and a string is the response's own text. */
+export type JsonChunk = Buffer | string;
 
 /** Each encoding starts with a comma, so that a list of rows needs no chunk between them. */
 const encodingByRow = new WeakMap<object, Buffer>();
 
 /** Marks `row` as a list item that many responses hold. It must not change afterwards. */
 export function shareRow<Row extends object>(row: Row): Row {
-  encodingByRow.set(row, Buffer.from(formatRow(row)));
+  encodingByRow.set(row, encodeRow(row));
   return row;
 }
 
-function formatRow(row: object): string {
-  return `,${JSON.stringify(row)}`;
+function encodeRow(row: object): Buffer {
+  return Buffer.from(`,${JSON.stringify(row)}`);
 }
 
 function isObject(value: unknown): value is object {
   return typeof value === 'object' && value !== null;
 }
 
-/** Searches nested objects, but not the inside of list items. */
-function hasSharedRows(value: unknown): value is object {
+/** Searches nested objects, but of a list only checks whether the first item is shared. */
+function hasSharedRows(value: unknown): boolean {
   return Array.isArray(value)
-    ? value.some((item: object) => encodingByRow.has(item))
+    ? encodingByRow.has(value[0] as object)
     : isObject(value) && Object.values(value).some(hasSharedRows);
 }
 
-/** `chunks` hold the bytes of `JSON.stringify(body)`. */
-export function encodeJson(body: object): EncodedJson {
-  const chunks: Buffer[] = [];
-  let unsharedByteCount = 0;
-  let pendingText = '';
+function appendRows(chunks: JsonChunk[], rows: object[]) {
+  chunks.push('[');
+  rows.forEach((row, index) => {
+    const encoding = encodingByRow.get(row) ?? encodeRow(row);
+    chunks.push(index === 0 ? encoding.subarray(','.length) : encoding);
+  });
+  chunks.push(']');
+}
 
-  function encodeText(text: string): Buffer {
-    const chunk = Buffer.from(text);
-    unsharedByteCount += chunk.length;
-    return chunk;
+/** The fields without shared rows come first, so that one call of JSON.stringify covers them. */
+function appendFields(chunks: JsonChunk[], fields: Record<string, unknown>) {
+  const sharedNames = Object.keys(fields).filter(name => hasSharedRows(fields[name]));
+  const ownFields = { ...fields };
+  for (const name of sharedNames) {
+    ownFields[name] = undefined;
   }
+  const ownText = JSON.stringify(ownFields).slice(0, -'}'.length);
+  chunks.push(ownText);
+  sharedNames.forEach((name, index) => {
+    const separator = index === 0 && ownText === '{' ? '' : ',';
+    chunks.push(`${separator}${JSON.stringify(name)}:`);
+    appendValue(chunks, fields[name]);
+  });
+  chunks.push('}');
+}
 
-  function writeRows(rows: object[]) {
-    chunks.push(encodeText(`${pendingText}[`));
-    rows.forEach((row, index) => {
-      const encoding = encodingByRow.get(row) ?? encodeText(formatRow(row));
-      chunks.push(index === 0 ? encoding.subarray(','.length) : encoding);
-    });
-    pendingText = ']';
+function appendValue(chunks: JsonChunk[], value: unknown) {
+  if (!hasSharedRows(value)) {
+    chunks.push(JSON.stringify(value));
+  } else if (Array.isArray(value)) {
+    appendRows(chunks, value as object[]);
+  } else {
+    appendFields(chunks, value as Record<string, unknown>);
   }
+}
 
-  function writeFields(value: object) {
-    const fields = Object.entries(value).filter(([, field]) => field !== undefined);
-    fields.forEach(([name, field], index) => {
-      pendingText += `${index === 0 ? '{' : ','}${JSON.stringify(name)}:`;
-      writeValue(field);
-    });
-    pendingText += '}';
+/** The chunks add up to `JSON.stringify(body)`, apart from the order of fields. */
+export function encodeJson(body: object): JsonChunk[] {
+  const chunks: JsonChunk[] = [];
+  appendValue(chunks, body);
+  return chunks;
+}
+
+export function joinChunks(chunks: JsonChunk[]): Buffer {
+  const bytes = Buffer.allocUnsafe(
+    sumBy(chunks, chunk => (typeof chunk === 'string' ? Buffer.byteLength(chunk) : chunk.length)),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    offset += typeof chunk === 'string' ? bytes.write(chunk, offset) : chunk.copy(bytes, offset);
   }
-
-  function writeValue(value: unknown) {
-    if (!hasSharedRows(value)) {
-      pendingText += JSON.stringify(value);
-    } else if (Array.isArray(value)) {
-      writeRows(value as object[]);
-    } else {
-      writeFields(value);
-    }
-  }
-
-  writeValue(body);
-  chunks.push(encodeText(pendingText));
-  return { chunks, unsharedByteCount };
+  return bytes;
 }
 
 export function serializeJson(body: object): Buffer {
-  return Buffer.concat(encodeJson(body).chunks);
+  return joinChunks(encodeJson(body));
 }

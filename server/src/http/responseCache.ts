@@ -1,8 +1,9 @@
-import { LRUCache } from 'lru-cache';
+import { sumBy } from 'es-toolkit';
+import { createVersionedCache } from '../lib/versionedCache.js';
 import type { VersionedQuery } from '../services/versionedQuery.js';
-import { encodeJson, type EncodedJson } from './jsonSerializer.js';
+import { encodeJson, joinChunks, type JsonChunk } from './jsonSerializer.js';
 
-const MAX_CACHE_BYTES = 160 * 1024 * 1024;
+const MAX_CACHE_BYTES = 128 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1_000;
 
 type Presenter<Result> = (result: Result) => { updatedAt: string };
@@ -11,16 +12,17 @@ export type ResponseCache = ReturnType<typeof createResponseCache>;
 
 /** Response bodies by data version. They are kept without `updatedAt`, which every poll advances. */
 export function createResponseCache() {
-  const contentByKey = new LRUCache<string, EncodedJson>({
+  const getCache = createVersionedCache<JsonChunk[]>({
     maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: content => ENTRY_OVERHEAD_BYTES + content.unsharedByteCount,
+    sizeCalculation: chunks =>
+      ENTRY_OVERHEAD_BYTES + sumBy(chunks, chunk => (typeof chunk === 'string' ? chunk.length : 0)),
   });
 
   async function loadContent<Result>(query: VersionedQuery<Result>, present: Presenter<Result>) {
     const result = await query.loadResult();
     const content = encodeJson({ ...present(result), updatedAt: undefined });
     if (!query.isIncomplete?.(result)) {
-      contentByKey.set(query.key, content);
+      getCache(query.seasonVersion).set(query.key, content);
     }
     return content;
   }
@@ -30,9 +32,10 @@ export function createResponseCache() {
       query: VersionedQuery<Result>,
       present: Presenter<Result>,
     ): Promise<Buffer> {
-      const { chunks } = contentByKey.get(query.key) ?? (await loadContent(query, present));
-      const lastField = Buffer.from(`"updatedAt":"${query.updatedAt}"}`);
-      const body = Buffer.concat([...chunks, lastField]);
+      const content =
+        getCache(query.seasonVersion).get(query.key) ?? (await loadContent(query, present));
+      const lastField = `"updatedAt":"${query.updatedAt}"}`;
+      const body = joinChunks([...content, lastField]);
       // The content's closing brace becomes the comma before `lastField`.
       body.write(',', body.length - lastField.length - 1);
       return body;

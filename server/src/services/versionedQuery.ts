@@ -4,6 +4,7 @@ import type { IsoInstant, SeasonSnapshot } from '../domain/season.js';
 /** A validated request whose result has not been computed yet. */
 export interface VersionedQuery<Result> {
   updatedAt: IsoInstant;
+  seasonVersion: number;
   /** Queries with equal keys have equal results, apart from `updatedAt`. */
   key: string;
   loadResult: () => Promise<Result>;

@@ -8,6 +8,7 @@ import type { LeagueReader, SeasonReader } from '../../services/game/gameReader.
 import type { matchupSchema } from '../contracts/matchup.js';
 import { serializeJson } from '../jsonSerializer.js';
 import { sendJson, type Connection, type ServerMessage } from './connection.js';
+import { sortByUrgency, type SentMatchup } from './refreshOrder.js';
 
 /** The matchups computed between two turns of the event loop. */
 const REFRESH_CHUNK_SIZE = 25;
@@ -26,14 +27,13 @@ interface Dependencies {
   getMatchup: (team: Team) => Promise<Matchup>;
 }
 
-interface Subscription {
+interface Subscription extends SentMatchup {
   key: string;
   team: Team;
   /** The checksum of the last matchup that each connection was sent. */
   checksumByConnection: Map<Connection, number | null>;
   refreshCount: number;
-  /** Both are set by a successful refresh. */
-  leagueId?: number;
+  /** The latest version whose refresh has been queued and has not failed. */
   seasonVersion?: number;
 }
 
@@ -66,6 +66,7 @@ export function createMatchupChannel({
 }: Dependencies) {
   const subscriptionByKey = new Map<string, Subscription>();
   const subscriptionByConnection = new Map<Connection, Subscription>();
+  const listSubscriptions = () => [...subscriptionByKey.values()];
 
   function removeConnection(connection: Connection) {
     const subscription = subscriptionByConnection.get(connection);
@@ -94,6 +95,8 @@ export function createMatchupChannel({
       const isSuperseded = refreshNumber < subscription.refreshCount;
       if (!isSuperseded) {
         subscription.leagueId = matchup.leagueId;
+        subscription.gameweek = matchup.gameweek;
+        subscription.players = matchup.team.players.concat(matchup.opponent?.players ?? []);
         subscription.seasonVersion = snapshot.version;
         broadcastMatchup(subscription, matchup);
       }
@@ -104,8 +107,7 @@ export function createMatchupChannel({
   }
 
   /** Awaits no refresh, so that a league that has to be read from the feed delays no other. */
-  async function refreshSubscriptions(isOutdated: (subscription: Subscription) => boolean) {
-    const subscriptions = [...subscriptionByKey.values()].filter(isOutdated);
+  async function refreshSubscriptions(subscriptions: Subscription[]) {
     for (const batch of chunk(subscriptions, REFRESH_CHUNK_SIZE)) {
       batch.forEach(subscription => void refreshSubscription(subscription));
       await yieldToEventLoop();
@@ -113,10 +115,15 @@ export function createMatchupChannel({
   }
 
   seasonReader.onPoll(({ snapshot }) => {
-    void refreshSubscriptions(subscription => subscription.seasonVersion !== snapshot.version);
+    const outdated = listSubscriptions().filter(item => item.seasonVersion !== snapshot.version);
+    // Otherwise a poll that arrives during the refresh would queue the remaining ones again.
+    for (const subscription of outdated) {
+      subscription.seasonVersion = snapshot.version;
+    }
+    void refreshSubscriptions(sortByUrgency(outdated, snapshot.gameweekStats));
   });
   leagueReader.onLeagueChange(leagueId => {
-    void refreshSubscriptions(subscription => subscription.leagueId === leagueId);
+    void refreshSubscriptions(listSubscriptions().filter(item => item.leagueId === leagueId));
   });
 
   return {

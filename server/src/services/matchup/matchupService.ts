@@ -1,15 +1,15 @@
-import { LRUCache } from 'lru-cache';
 import { ApplicationError } from '../../domain/errors.js';
 import { getLeagueCalendar } from '../../domain/matchup/leagueCalendar.js';
 import { getTeamMatchup, type TeamMatchup } from '../../domain/matchup/leagueScores.js';
 import { reviewMatchup, type Review } from '../../domain/matchup/review.js';
 import type { IsoInstant } from '../../domain/season.js';
-import { createSingleFlight } from '../../lib/singleFlight.js';
+import { createVersionedCache } from '../../lib/versionedCache.js';
 import type { LeagueReader, SeasonReader } from '../game/gameReader.js';
 import { formatDataVersion, type VersionedQuery } from '../versionedQuery.js';
 import { loadLeagueView, type LeagueView, type LeagueViewSource } from './leagueView.js';
 
-const MAX_CACHED_VIEWS = 2000;
+/** Under load, views must be evicted while young: collecting an old one costs as much as computing it. */
+const MAX_CACHED_VIEWS = 100;
 
 export interface MatchupRequest {
   entryId: number;
@@ -42,16 +42,21 @@ function awaitsOfficialResults(view: LeagueView): boolean {
 }
 
 export function createMatchupService({ seasonReader, leagueReader }: MatchupServiceDependencies) {
-  const views = new LRUCache<string, LeagueView>({ max: MAX_CACHED_VIEWS });
-  const mergeViewLoads = createSingleFlight<LeagueView>();
+  const getViews = createVersionedCache<Promise<LeagueView>>({ max: MAX_CACHED_VIEWS });
 
-  async function getLeagueView(key: string, source: LeagueViewSource): Promise<LeagueView> {
-    const view =
-      views.get(key) ?? (await mergeViewLoads(key, () => loadLeagueView(leagueReader, source)));
-    if (!awaitsOfficialResults(view)) {
-      views.set(key, view);
+  function getLeagueView(key: string, source: LeagueViewSource): Promise<LeagueView> {
+    const views = getViews(source.season.version);
+    const cached = views.get(key);
+    if (cached) {
+      return cached;
     }
-    return view;
+    const load = loadLeagueView(leagueReader, source);
+    views.set(key, load);
+    load.then(
+      view => awaitsOfficialResults(view) && views.delete(key),
+      () => views.delete(key),
+    );
+    return load;
   }
 
   async function prepareMatchup(request: MatchupRequest): Promise<VersionedQuery<MatchupReport>> {
@@ -70,6 +75,7 @@ export function createMatchupService({ seasonReader, leagueReader }: MatchupServ
     const viewKey = `${formatDataVersion(season, leagueSnapshot)}:${gameweek}`;
     return {
       updatedAt,
+      seasonVersion: season.version,
       key: `matchup:${request.entryId}:${viewKey}`,
       isIncomplete: ({ view }) => awaitsOfficialResults(view),
       async loadResult() {

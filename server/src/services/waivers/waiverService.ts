@@ -34,6 +34,7 @@ export function createWaiverService(seasonReader: SeasonReader, leagueReader: Le
       }
       return {
         updatedAt,
+        seasonVersion: snapshot.version,
         key: `waivers:${formatDataVersion(snapshot, leagueSnapshot)}:${gameweekId}`,
         async loadResult() {
           const gameweekIds = [gameweekId - 1, gameweekId];

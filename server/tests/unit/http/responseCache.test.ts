@@ -9,7 +9,13 @@ async function readScore(
   { key = 'version-1', score = 40, updatedAt = FIRST_POLL, isIncomplete = false } = {},
 ): Promise<unknown> {
   const body = await cache.getBody(
-    { key, updatedAt, loadResult: () => Promise.resolve(score), isIncomplete: () => isIncomplete },
+    {
+      key,
+      seasonVersion: 1,
+      updatedAt,
+      loadResult: () => Promise.resolve(score),
+      isIncomplete: () => isIncomplete,
+    },
     result => ({ updatedAt, score: result }),
   );
   return JSON.parse(body.toString());

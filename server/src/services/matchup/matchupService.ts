@@ -8,7 +8,7 @@ import type { LeagueReader, SeasonReader } from '../game/gameReader.js';
 import { formatDataVersion, type VersionedQuery } from '../versionedQuery.js';
 import { loadLeagueView, type LeagueView, type LeagueViewSource } from './leagueView.js';
 
-/** Under load, views must be evicted while young: collecting an old one costs as much as computing it. */
+/** Under load, a larger cache promotes every view to the old generation, which is slow to collect. */
 const MAX_CACHED_VIEWS = 100;
 
 export interface MatchupRequest {

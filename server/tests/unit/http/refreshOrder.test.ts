@@ -3,7 +3,7 @@ import { sortByUrgency } from '../../../src/http/socket/refreshOrder.js';
 import { buildGameweekStats, buildPlayerGameweek } from '../../support/seasonBuilders.js';
 
 const scorer = buildPlayerGameweek({ playerId: 1, points: 7 });
-const stats = { ...buildGameweekStats(), playerStats: new Map([[scorer.playerId, scorer]]) };
+const stats = buildGameweekStats({ playerStats: [scorer] });
 const gameweekStats = new Map([[stats.gameweek, stats]]);
 
 function buildSentMatchup(leagueId: number, points: number) {

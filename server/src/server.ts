@@ -7,7 +7,6 @@ import { createPool } from './db/database.js';
 import { assertDatabaseIsMigrated } from './db/migrations.js';
 import type { Clock } from './domain/clock.js';
 import { createExpressApp } from './http/expressApp.js';
-import { createHttpServer } from './http/httpServer.js';
 import { createMetricsApp } from './http/metricsApp.js';
 import { createResponseCache } from './http/responseCache.js';
 import { createHealthRoutes } from './http/routes/healthRoutes.js';
@@ -37,7 +36,7 @@ export type Server = ReturnType<typeof createServer>;
 export function createServer(config: Config, adapters: ServerAdapters) {
   const { clock, logger, middleware = [] } = adapters;
   const infrastructure = createInfrastructure(config, clock, logger);
-  const { httpServer, mountApp } = createHttpServer();
+  const httpServer = http.createServer();
   const metricsServer = http.createServer(createMetricsApp(infrastructure.metrics));
   const pushSender = adapters.createPushSender(infrastructure);
   const responseCache = createResponseCache();
@@ -65,7 +64,8 @@ export function createServer(config: Config, adapters: ServerAdapters) {
   );
   const apiRoutes =
     config.PROCESS_ROLE === 'worker' ? [] : modules.flatMap(module => module.routes ?? []);
-  mountApp(
+  httpServer.on(
+    'request',
     createExpressApp({
       config,
       clock,
